@@ -1,0 +1,52 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const DEV_IMPORTS = { group: ['**/dev/**'], message: 'The product must not import from dev/.' };
+
+module.exports = defineConfig([
+  globalIgnores(['src/api/generated', 'server', '**/dist', '**/.expo', 'dev/.data']),
+  expoConfig,
+  {
+    // tsc reports these faster, with the compiler's own module resolution.
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['src/**', 'App.tsx', 'index.ts'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }],
+      'no-restricted-globals': ['error', 'document', 'window', 'localStorage', '__DEV__'],
+      'no-restricted-syntax': [
+        'error',
+        { selector: "Literal[value='web']", message: 'The product has no web branch.' },
+      ],
+    },
+  },
+  {
+    files: ['src/domain/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            DEV_IMPORTS,
+            {
+              regex:
+                '^(react|expo|axios|@react)|\\.\\./(components|screens|stores|sync|queries|services|hooks)/',
+              message: 'src/domain/ holds pure functions: no React and no I/O.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    // Playwright fixtures receive a callback named `use`, which is not React's hook.
+    files: ['e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+]);
