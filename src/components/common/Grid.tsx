@@ -1,0 +1,89 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { CARD_ASPECT_RATIO, spacing } from '../../styles/metrics';
+import { Skeleton } from './Skeleton';
+
+const CELL_PADDING = spacing.md / 2;
+const EDGE_PADDING = spacing.gutter - CELL_PADDING;
+const SKELETON_ROW_COUNT = 3;
+
+/** `tile` is the three-column closet grid; `card` is the two-column grid of outfits and posts. */
+const LAYOUTS = {
+  tile: { minColumnCount: 3, maxCellWidth: 150, aspectRatio: 1 },
+  card: { minColumnCount: 2, maxCellWidth: 220, aspectRatio: CARD_ASPECT_RATIO },
+};
+
+type Props<Entry> = Pick<
+  FlashListProps<Entry>,
+  'data' | 'extraData' | 'refreshing' | 'onRefresh' | 'onEndReached'
+> & {
+  layout: keyof typeof LAYOUTS;
+  renderEntry: (entry: Entry) => ReactElement;
+  /** Scrolls with the grid and spans the full width, without gutters. */
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+  /** Shows skeleton cells while `data` is empty. */
+  isLoading?: boolean;
+  /** Extra space after the last row, for a floating button. */
+  bottomPadding?: number;
+};
+
+export function Grid<Entry extends { id: string }>({
+  layout,
+  renderEntry,
+  header,
+  footer,
+  emptyState,
+  isLoading,
+  bottomPadding = spacing.lg,
+  ...props
+}: Props<Entry>): ReactElement {
+  const { width } = useWindowDimensions();
+  const bottomInset = useBottomInset();
+  const { minColumnCount, maxCellWidth, aspectRatio } = LAYOUTS[layout];
+  const columnCount = Math.max(minColumnCount, Math.floor(width / maxCellWidth));
+
+  const skeleton = (
+    <View accessible role="progressbar" accessibilityLabel="Loading" style={styles.skeletonGrid}>
+      {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
+        <View key={index} style={[styles.cell, { width: `${99.99 / columnCount}%` }]}>
+          <Skeleton style={{ aspectRatio }} />
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <FlashList
+      key={columnCount}
+      numColumns={columnCount}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item }) => <View style={styles.cell}>{renderEntry(item)}</View>}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={isLoading ? skeleton : emptyState}
+      // The default would keep the scroll anchored to an old row, hiding entries added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: EDGE_PADDING,
+        paddingBottom: bottomPadding + bottomInset,
+      }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { padding: CELL_PADDING },
+  header: { marginHorizontal: -EDGE_PADDING },
+  skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

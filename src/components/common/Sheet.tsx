@@ -1,0 +1,132 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Modal, Platform, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '../../styles/metrics';
+import { createStyles } from '../../styles/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+type Props = {
+  isVisible: boolean;
+  title: string;
+  /** Called when the user dismisses the sheet. It must set `isVisible` to false. */
+  onClose: () => void;
+  /** Called once the sheet has left the screen. iOS cannot present a picker or modal before that. */
+  onClosed?: () => void;
+  /** Fills the screen and adds no padding or scrolling, for content with its own list. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+};
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+/** A bottom sheet. Modal hosts it, so it covers native modal screens and handles Android back. */
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  onClosed,
+  isFullHeight,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isPresented, setIsPresented] = useState(isVisible);
+  if (isVisible && !isPresented) {
+    setIsPresented(true);
+  }
+
+  useEffect(() => {
+    if (!isVisible) {
+      sheetRef.current?.forceClose();
+    }
+  }, [isVisible]);
+
+  function handleAnimatedOut(): void {
+    setIsPresented(false);
+    if (isVisible) {
+      onClose();
+    }
+    if (Platform.OS !== 'ios') {
+      onClosed?.();
+    }
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <AppText role="heading" variant="sheetTitle" style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+    </View>
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isPresented}
+      onRequestClose={onClose}
+      onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          enablePanDownToClose
+          enableDynamicSizing={!isFullHeight}
+          enableContentPanningGesture={!isFullHeight}
+          snapPoints={isFullHeight ? ['100%'] : undefined}
+          maxDynamicContentSize={height - insets.top - spacing.xl}
+          topInset={insets.top + spacing.xl}
+          animationConfigs={{ duration: 220 }}
+          backdropComponent={Backdrop}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          onClose={handleAnimatedOut}
+        >
+          {isFullHeight ? (
+            <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
+              {header}
+              {children}
+            </View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              {header}
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  fill: { flex: 1 },
+  background: { borderRadius: radii.sheet, backgroundColor: colors.background },
+  handle: { backgroundColor: colors.divider },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.xs + 2,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+}));

@@ -1,0 +1,57 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Today: { requiredItemId: string } | undefined;
+  Closet: undefined;
+  Outfits: undefined;
+  Fitting: { itemIds: string[]; outfitId?: string } | undefined;
+  Feed: undefined;
+};
+
+export type StackParams = {
+  SignIn: { token: string } | undefined;
+  SignUp: { email: string };
+  VerifyEmail: { email: string; intent: 'signIn' | 'signUp' | 'resetPassword' };
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  CitySearch: undefined;
+
+  AddItem: { photoUri: string };
+  ImportReview: undefined;
+  ItemDetail: { itemId: string };
+  EditItem: { itemId: string };
+  Stats: undefined;
+
+  OutfitDetail: { outfitId: string };
+  OutfitBuilder: { outfitId: string } | { itemIds: string[] } | undefined;
+  Calendar: { date: string } | undefined;
+
+  FittingResult: { fittingId: string };
+  FittingOverlay: { itemIds: string[] };
+
+  CreatePost: { outfitId: string } | { fittingId: string };
+  PostDetail: { postId: string };
+  Moderation: undefined;
+
+  Profile: undefined;
+  Settings: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types useNavigation.
+    interface RootParamList extends StackParams {}
+  }
+}
