@@ -1,0 +1,145 @@
+import os
+from contextlib import contextmanager
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+import pytest
+from httpx import ASGITransport, AsyncClient
+from sqlalchemy import delete
+
+from tests.databases import create_database, drop_database, migrate_database, replace_database_name
+from tests.images import build_jpeg
+from tests.stubs import StubCutoutGenerator, StubMailer, StubTagger, StubWeatherProvider
+from wearcast.accounts.models import MagicLink, User
+from wearcast.accounts.sessions import start_session
+from wearcast.adapters import Adapters
+from wearcast.app import create_api
+from wearcast.context import create_context
+from wearcast.media.images import transcode_image
+from wearcast.media.models import MediaFile, MediaPurpose
+from wearcast.media.service import store_media
+from wearcast.rate_limits import RateLimitCounter
+from wearcast.settings import Settings
+
+SERVER_URL = (
+    os.environ.get("TEST_DATABASE_URL")
+    or os.environ.get("DATABASE_URL")
+    or "postgresql://localhost"
+)
+
+
+@dataclass(frozen=True)
+class SignedInUser:
+    id: UUID
+    email: str
+    token: str
+
+    @property
+    def headers(self):
+        return {"Authorization": f"Bearer {self.token}"}
+
+
+@contextmanager
+def create_temporary_database():
+    """Yield the URL of an empty, uniquely named database on the test server."""
+    url = replace_database_name(SERVER_URL, f"wearcast_test_{uuid4().hex[:12]}")
+    create_database(url)
+    try:
+        yield url
+    finally:
+        drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        secret_key="a-test-key-of-at-least-32-characters",
+        public_url="https://wearcast.example",
+        media_directory=tmp_path / "media",
+    )
+
+
+@pytest.fixture
+def adapters():
+    return Adapters(
+        mailer=StubMailer(),
+        weather_provider=StubWeatherProvider(),
+        tagger=StubTagger(),
+        cutout_generator=StubCutoutGenerator(),
+    )
+
+
+@pytest.fixture
+async def context(settings, adapters):
+    """The application's context, on a database that is emptied after the test."""
+    context = create_context(settings, adapters)
+    yield context
+    async with context.session_factory.begin() as session:
+        # The rows of all other tables cascade from these.
+        for model in (User, MediaFile, MagicLink, RateLimitCounter):
+            await session.execute(delete(model))
+    await context.engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def api():
+    """The routes, which are slow to build and hold no state."""
+    return create_api()
+
+
+@pytest.fixture
+def app(api, context):
+    api.state.context = context
+    return api
+
+
+@pytest.fixture
+async def client(app):
+    async with AsyncClient(transport=ASGITransport(app), base_url="http://test") as client:
+        yield client
+
+
+@pytest.fixture
+async def session(context):
+    """A database session for arranging and inspecting rows. Commit it before a request."""
+    async with context.session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+def create_user(context):
+    async def create(**columns):
+        user = User(**{"email": f"{uuid4().hex}@example.com", **columns})
+        async with context.session_factory.begin() as session:
+            token = await start_session(session, context.settings, user)
+        return SignedInUser(user.id, user.email, token)
+
+    return create
+
+
+@pytest.fixture
+async def user(create_user):
+    return await create_user()
+
+
+@pytest.fixture
+def upload_image(context):
+    """Store an image for a user and return its path."""
+
+    async def upload(user, purpose="item", content=None):
+        purpose = MediaPurpose(purpose)
+        image = transcode_image(content or build_jpeg(), purpose)
+        async with context.session_factory() as session:
+            path = await store_media(session, context.media_storage, user.id, purpose, image)
+            await session.commit()
+        return path
+
+    return upload

@@ -1,0 +1,1 @@
+"""The Wearcast API server."""

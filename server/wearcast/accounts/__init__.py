@@ -1,0 +1,1 @@
+"""Users, sessions, sign-in, the profile, export and deletion."""

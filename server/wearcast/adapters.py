@@ -1,0 +1,15 @@
+"""The external services of the application."""
+
+from dataclasses import dataclass
+
+from wearcast.accounts.mail import Mailer
+from wearcast.vision.interfaces import CutoutGenerator, Tagger
+from wearcast.weather.provider import WeatherProvider
+
+
+@dataclass(frozen=True)
+class Adapters:
+    mailer: Mailer
+    weather_provider: WeatherProvider
+    tagger: Tagger
+    cutout_generator: CutoutGenerator

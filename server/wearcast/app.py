@@ -1,0 +1,66 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from wearcast.adapters import Adapters
+from wearcast.context import AppContext, create_context
+from wearcast.error_handlers import register_error_handlers
+from wearcast.errors import ErrorResponse
+from wearcast.health import router as health_router
+from wearcast.media.images import MAX_UPLOAD_BYTES
+from wearcast.middleware import BodyLimitMiddleware, RequestLogMiddleware, SessionRenewalMiddleware
+from wearcast.settings import Settings
+
+MAX_JSON_BYTES = 256 * 1024
+MULTIPART_FRAMING_BYTES = 16 * 1024
+
+ROUTERS = [
+    health_router,
+]
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    async with AsyncExitStack() as stack:
+        stack.push_async_callback(context.engine.dispose)
+        yield
+
+
+def create_api() -> FastAPI:
+    """Return the routes and middleware, which are all that the OpenAPI document needs."""
+    app = FastAPI(
+        title="Wearcast API",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        # The documentation pages load their scripts from a third party.
+        docs=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused"},
+            "5XX": {"model": ErrorResponse, "description": "The server or a service failed"},
+        },
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    register_error_handlers(app)
+    app.add_middleware(
+        BodyLimitMiddleware,
+        default_limit=MAX_JSON_BYTES,
+        limit_by_path={"/media": MAX_UPLOAD_BYTES + MULTIPART_FRAMING_BYTES},
+    )
+    app.add_middleware(SessionRenewalMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=4)
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.context = create_context(settings, adapters)
+    return app

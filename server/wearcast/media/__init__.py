@@ -1,0 +1,1 @@
+"""Image uploads, their storage and their signed URLs."""

@@ -1,0 +1,1 @@
+"""Tag suggestions and cutouts for item photos."""

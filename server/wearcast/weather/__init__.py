@@ -1,0 +1,1 @@
+"""Current weather and forecasts."""
