@@ -1,0 +1,56 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { getMediaSource } from '../api/client';
+import { useServices } from '../services/ServicesContext';
+import type { ClosetState } from '../sync/closetState';
+import {
+  getDisplayedPath,
+  getSignedUrl,
+  getThumbnailDirectory,
+  getThumbnailFileName,
+  type ImageSize,
+  type ItemPhoto,
+} from '../sync/itemImages';
+import { getLocalPhotoPath, getPhotoPath } from '../sync/operations';
+import { useClosetState, useSyncEngine } from './closetContext';
+
+export type ItemImageSource = { uri: string; cacheKey?: string };
+
+/**
+ * Returns the expo-image source of an item's cutout or photo, or undefined before the first sync.
+ * A full-size image may be unavailable offline, so pass the thumbnail as its `placeholder`.
+ */
+export function useItemImageSource(item: ItemPhoto, size: ImageSize): ItemImageSource | undefined {
+  const { files } = useServices();
+  const { userId } = useSyncEngine();
+
+  return useClosetState(
+    useShallow((state) => {
+      const filePath = size === 'thumbnail' ? findLocalImagePath(state, userId, item) : undefined;
+      if (filePath) {
+        return { uri: files.getUri(filePath) };
+      }
+      const { mediaSignature } = state.snapshot;
+      return mediaSignature === null
+        ? undefined
+        : getMediaSource(getSignedUrl(getDisplayedPath(item), mediaSignature, size));
+    }),
+  );
+}
+
+function findLocalImagePath(
+  { thumbnailFileNames, isOnline, outbox }: ClosetState,
+  userId: string,
+  item: ItemPhoto,
+): string | undefined {
+  const fileName = getThumbnailFileName(getDisplayedPath(item));
+  if (thumbnailFileNames.has(fileName)) {
+    return `${getThumbnailDirectory(userId)}/${fileName}`;
+  }
+  if (isOnline) {
+    return undefined;
+  }
+  // An import that was saved offline has no thumbnail yet, but the outbox holds its photo.
+  const entry = outbox.find(({ operation }) => getPhotoPath(operation) === item.photo_path);
+  return entry && getLocalPhotoPath(entry.operation);
+}
