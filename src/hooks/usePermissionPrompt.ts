@@ -19,7 +19,11 @@ const PROMPTS = {
 export function usePermissionPrompt(): (permission: keyof typeof PROMPTS) => Promise<void> {
   const { dialogs } = useServices();
   return async function showPermissionPrompt(permission) {
-    const options = { ...PROMPTS[permission], confirmLabel: 'Open Settings', cancelLabel: 'Not now' };
+    const options = {
+      ...PROMPTS[permission],
+      confirmLabel: 'Open Settings',
+      cancelLabel: 'Not now',
+    };
     if (await dialogs.requestConfirmation(options)) {
       await dialogs.openSystemSettings();
     }

@@ -29,7 +29,9 @@ export function ListRow({
 }: Props): ReactElement {
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={isDestructive ? 'destructive' : 'secondaryText'} />}
+      {icon && (
+        <Icon name={icon} size={22} color={isDestructive ? 'destructive' : 'secondaryText'} />
+      )}
       <View style={styles.labels}>
         <AppText variant="bodyMedium" color={isDestructive ? 'destructive' : 'text'}>
           {label}
@@ -46,7 +48,9 @@ export function ListRow({
         </AppText>
       ) : null}
       {accessory ??
-        (onPress && !isDestructive && <Icon name="chevron-right" size={22} color="secondaryText" />)}
+        (onPress && !isDestructive && (
+          <Icon name="chevron-right" size={22} color="secondaryText" />
+        ))}
     </>
   );
   if (!onPress) {

@@ -26,7 +26,9 @@ type Props = {
 };
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
 }
 
 /** A bottom sheet. Modal hosts it, so it covers native modal screens and handles Android back. */

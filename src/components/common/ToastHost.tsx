@@ -58,7 +58,9 @@ export function ToastHost(): ReactElement | null {
   );
   // On iOS, a native modal screen covers every view that is not in a window overlay.
   return Platform.OS === 'ios' ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{content}</FullWindowOverlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {content}
+    </FullWindowOverlay>
   ) : (
     content
   );

@@ -23,7 +23,11 @@ export const reminders: ReminderService = {
     }
     await Notifications.scheduleNotificationAsync({
       identifier: REMINDER_ID,
-      content: { title: 'What to wear today', body: 'See outfits for today’s weather.', data: time },
+      content: {
+        title: 'What to wear today',
+        body: 'See outfits for today’s weather.',
+        data: time,
+      },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DAILY,
         channelId: REMINDER_ID,

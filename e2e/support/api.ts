@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ItemCreate, MediaPurpose, Profile } from '../../src/api/generated';
+import { API_URL } from './environment';
+import { renderPhoto } from './photos';
+
+export type Account = { email: string; password: string; token: string; profile: Profile };
+export type AccountOptions = { is_onboarded?: boolean; is_moderator?: boolean; has_city?: boolean };
+
+/** Sends a request to the test server and returns its JSON body. Throws on an error status. */
+export async function callApi<Result = any>(
+  method: string,
+  path: string,
+  { account, body }: { account?: Pick<Account, 'token'>; body?: object } = {},
+): Promise<Result> {
+  const isForm = body instanceof FormData;
+  const response = await fetch(API_URL + path, {
+    method,
+    headers: {
+      ...(account && { Authorization: `Bearer ${account.token}` }),
+      ...(!isForm && { 'Content-Type': 'application/json' }),
+    },
+    body: isForm ? body : JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) {
+    throw new Error(`${method} ${path} returned status ${response.status}: ${text}`);
+  }
+  return text ? JSON.parse(text) : (undefined as Result);
+}
+
+export function createAccount(options: AccountOptions = {}): Promise<Account> {
+  const body = { is_onboarded: true, has_city: true, ...options };
+  return callApi('POST', '/dev/users', { body });
+}
+
+/** Signs in to an account of the demo data, which the server has when DEV_SEED=1. */
+export async function getDemoAccount(email = 'demo@example.com'): Promise<Account> {
+  const credentials = { email, password: 'wearcast-dev' };
+  return { ...credentials, ...(await callApi('POST', '/auth/sign-in', { body: credentials })) };
+}
+
+/** Uploads a demo drawing and returns its media path. */
+export async function uploadDrawing(
+  account: Account,
+  purpose: MediaPurpose,
+  drawing?: string,
+): Promise<string> {
+  const { buffer, name, mimeType } = await renderPhoto(drawing);
+  const body = new FormData();
+  body.append('purpose', purpose);
+  body.append('file', new Blob([new Uint8Array(buffer)], { type: mimeType }), name);
+  return (await callApi('POST', '/media', { account, body })).path;
+}
+
+/** Creates an item on the server and returns its ID. `drawing` selects its photo. */
+export async function createItem(
+  account: Account,
+  { drawing, ...fields }: Partial<ItemCreate> & { drawing?: string } = {},
+): Promise<string> {
+  const id = randomUUID();
+  const timestamp = new Date().toISOString();
+  const body: ItemCreate = {
+    photo_path: fields.photo_path ?? (await uploadDrawing(account, 'item', drawing)),
+    cutout_path: null,
+    use_cutout: false,
+    name: 'Blue shirt',
+    category: 'top',
+    colors: ['blue'],
+    style_tags: [],
+    warmth: 4,
+    seasons: [],
+    waterproof: false,
+    brand: null,
+    price: null,
+    purchased_on: null,
+    ai_tagged: false,
+    status: 'active',
+    is_unavailable: false,
+    is_prioritized: false,
+    created_at: timestamp,
+    updated_at: timestamp,
+    ...fields,
+  };
+  await callApi('PUT', `/items/${id}`, { account, body });
+  return id;
+}
+
+/** Creates an outfit of `itemIds` on the server and returns its ID. */
+export async function createOutfit(
+  account: Account,
+  itemIds: string[],
+  name = 'Weekend',
+): Promise<string> {
+  const id = randomUUID();
+  const timestamp = new Date().toISOString();
+  const body = {
+    name,
+    item_ids: itemIds,
+    occasion: null,
+    source: 'manual',
+    layout: null,
+    created_at: timestamp,
+    updated_at: timestamp,
+  };
+  await callApi('PUT', `/outfits/${id}`, { account, body });
+  return id;
+}

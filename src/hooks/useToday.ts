@@ -1,0 +1,21 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { toLocalDate } from '../domain/dates';
+
+const CLOCK_POLL_INTERVAL_MS = 30_000;
+
+/** Polls, because a timer set for midnight would miss a change of time zone or system clock. */
+function subscribeToClock(listener: () => void): () => void {
+  const timer = setInterval(listener, CLOCK_POLL_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener('change', listener);
+  return () => {
+    clearInterval(timer);
+    appStateSubscription.remove();
+  };
+}
+
+/** Returns the local calendar date, and renders again when it changes. */
+export function useToday(): string {
+  return useSyncExternalStore(subscribeToClock, () => toLocalDate(Date.now()));
+}

@@ -1,0 +1,31 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import type { StackParams } from './types';
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [createURL('/')],
+  config: {
+    // A link to a detail screen from a cold start gets the tabs beneath it, so Back works.
+    initialRouteName: 'Tabs',
+    screens: {
+      SignIn: 'sign-in',
+      Tabs: {
+        screens: {
+          Today: 'today',
+          Closet: 'closet',
+          Outfits: 'outfits',
+          Fitting: 'try-on',
+          Feed: 'feed',
+        },
+      },
+      ItemDetail: 'items/:itemId',
+      OutfitDetail: 'outfits/:outfitId',
+      PostDetail: 'posts/:postId',
+      Calendar: 'calendar',
+      Stats: 'stats',
+      Profile: 'profile',
+      Settings: 'settings',
+    },
+  },
+};
