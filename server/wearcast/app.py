@@ -6,20 +6,32 @@ from contextlib import AsyncExitStack, asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from wearcast.accounts.auth_router import router as auth_router
+from wearcast.accounts.profile_router import router as profile_router
 from wearcast.adapters import Adapters
+from wearcast.cities.router import router as cities_router
 from wearcast.context import AppContext, create_context
 from wearcast.error_handlers import register_error_handlers
 from wearcast.errors import ErrorResponse
 from wearcast.health import router as health_router
 from wearcast.media.images import MAX_UPLOAD_BYTES
+from wearcast.media.router import router as media_router
 from wearcast.middleware import BodyLimitMiddleware, RequestLogMiddleware, SessionRenewalMiddleware
 from wearcast.settings import Settings
+from wearcast.vision.router import router as vision_router
+from wearcast.weather.router import router as weather_router
 
 MAX_JSON_BYTES = 256 * 1024
 MULTIPART_FRAMING_BYTES = 16 * 1024
 
 ROUTERS = [
     health_router,
+    auth_router,
+    profile_router,
+    media_router,
+    weather_router,
+    cities_router,
+    vision_router,
 ]
 
 

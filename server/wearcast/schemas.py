@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from datetime import UTC, date, datetime
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
 
@@ -67,3 +67,9 @@ class Page(ResponseSchema, Generic[ItemT]):
 
     items: list[ItemT]
     next_cursor: str | None
+
+
+def describe_binary_response(*media_types: str) -> dict[int | str, dict[str, Any]]:
+    """Return the `responses` argument for a route that answers with a file."""
+    schema = {"type": "string", "format": "binary"}
+    return {200: {"content": {media_type: {"schema": schema} for media_type in media_types}}}

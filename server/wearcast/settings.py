@@ -1,9 +1,9 @@
 """Configuration, read from environment variables of the same names in upper case."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Self
 
-from pydantic import Field, HttpUrl, SecretStr
+from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -19,9 +19,40 @@ class DatabaseSettings(EnvironmentSettings):
 
 
 class Settings(DatabaseSettings):
-    """The settings of the application. Those of external services are in `wearcast.adapters`."""
+    """The settings of the application. Each external service has its own class."""
 
     secret_key: Annotated[SecretStr, Field(min_length=32)]
     public_url: HttpUrl
     media_directory: Path
     database_pool_size: Annotated[int, Field(ge=1)] = 10
+
+
+class MailSettings(EnvironmentSettings):
+    smtp_url: Annotated[
+        AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)
+    ]
+    mail_from: str
+
+
+class WeatherSettings(EnvironmentSettings):
+    weather_api_url: HttpUrl
+
+
+class VisionSettings(EnvironmentSettings):
+    """Without `vision_model_url`, the built-in model suggests the tags."""
+
+    vision_model_url: HttpUrl | None = None
+    vision_model_name: str | None = None
+    vision_model_api_key: SecretStr | None = None
+    # "none" keeps a reasoning model from spending its tokens, but older servers reject it.
+    vision_model_reasoning_effort: str | None = None
+
+    @model_validator(mode="after")
+    def require_vision_model_name(self) -> Self:
+        if self.vision_model_url and not self.vision_model_name:
+            raise ValueError("VISION_MODEL_NAME is required when VISION_MODEL_URL is set")
+        return self
+
+
+class ProductionSettings(Settings, MailSettings, WeatherSettings, VisionSettings):
+    """All settings in one class, so that start-up reports every missing one at once."""

@@ -82,3 +82,16 @@ async def renew_session(session: AsyncSession, settings: Settings, session_id: U
         update(UserSession).where(UserSession.id == session_id).values(expires_at=expires_at)
     )
     return encode_token(settings, session_id, expires_at)
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    """Reload the caller's row and lock it until the transaction ends.
+
+    The lock excludes other updates of the user, but not inserts of rows that reference it.
+    """
+    user = await session.get(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if user is None:
+        raise UnauthenticatedError("The account has been deleted")
+    return user

@@ -11,6 +11,7 @@ from wearcast.media.schemas import MediaSize
 
 SECONDS_PER_HOUR = 3600
 SIGNATURE_LIFETIME_HOURS = 24
+OWNER_SCOPE_PREFIX = "items-"
 
 
 class MediaSigner:
@@ -28,19 +29,21 @@ class MediaSigner:
 
     def sign_item_images(self, owner_id: UUID) -> str:
         """Return a signature for every image of `owner_id` with the purpose `item`."""
-        return self.sign_scope(owner_id.hex)
+        return self.sign_scope(f"{OWNER_SCOPE_PREFIX}{owner_id.hex}")
 
     def create_url(self, path: str, size: MediaSize = MediaSize.FULL) -> str:
         """Return a signed URL for `path`, relative to the base URL of the API."""
         url = f"/media/{path}?signature={self.sign_scope(path)}"
         return url if size is MediaSize.FULL else f"{url}&size={size}"
 
-    def read_scope(self, signature: str) -> str:
-        """Return the path or the hexadecimal owner ID that `signature` covers, or raise 403."""
+    def read_scope(self, signature: str) -> str | UUID:
+        """Return the path or the owner ID that `signature` covers, or raise 403."""
         try:
             scope, expiry_hour = self.signer.unsign(signature).decode().split("~")
         except BadSignature as error:
             raise ApiError(ErrorCode.INVALID_SIGNATURE, "signature is invalid") from error
         if get_current_time().timestamp() >= int(expiry_hour) * SECONDS_PER_HOUR:
             raise ApiError(ErrorCode.INVALID_SIGNATURE, "signature has expired")
+        if scope.startswith(OWNER_SCOPE_PREFIX):
+            return UUID(scope.removeprefix(OWNER_SCOPE_PREFIX))
         return scope

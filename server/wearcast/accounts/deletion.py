@@ -1,0 +1,26 @@
+"""Account deletion."""
+
+from sqlalchemy import delete, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from wearcast.accounts.models import MagicLink, User
+from wearcast.accounts.sessions import lock_user
+from wearcast.media.models import MediaFile
+
+
+async def delete_user(session: AsyncSession, user: User) -> list[str]:
+    """Delete every row of `user`, and return the media paths to pass to `purge_media`.
+
+    The rows go in this one transaction, through cascading foreign keys. The media rows stay
+    without an owner until their files are gone, so the clean-up job can finish the removal.
+    """
+    await lock_user(session, user.id)
+    paths = await session.scalars(
+        update(MediaFile)
+        .where(MediaFile.owner_id == user.id)
+        .values(owner_id=None)
+        .returning(MediaFile.path)
+    )
+    await session.execute(delete(MagicLink).where(MagicLink.email == user.email))
+    await session.execute(delete(User).where(User.id == user.id))
+    return list(paths)
