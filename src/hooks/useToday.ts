@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { toLocalDate } from '../domain/dates';
+import { MINUTE_MS, toLocalDate } from '../domain/dates';
 
 const CLOCK_POLL_INTERVAL_MS = 30_000;
 
@@ -18,4 +18,12 @@ function subscribeToClock(listener: () => void): () => void {
 /** Returns the local calendar date, and renders again when it changes. */
 export function useToday(): string {
   return useSyncExternalStore(subscribeToClock, () => toLocalDate(Date.now()));
+}
+
+/** Returns the start of the current minute in epoch milliseconds, and renders again as it changes. */
+export function useCurrentMinute(): number {
+  return useSyncExternalStore(
+    subscribeToClock,
+    () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS,
+  );
 }
