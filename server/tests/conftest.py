@@ -7,6 +7,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import delete
 
+from tests.closet_client import ClosetClient
 from tests.databases import create_database, drop_database, migrate_database, replace_database_name
 from tests.images import build_jpeg
 from tests.stubs import StubCutoutGenerator, StubMailer, StubTagger, StubWeatherProvider
@@ -143,3 +144,16 @@ def upload_image(context):
         return path
 
     return upload
+
+
+@pytest.fixture
+def create_closet(client, upload_image):
+    async def create(user):
+        return ClosetClient(client, user, await upload_image(user))
+
+    return create
+
+
+@pytest.fixture
+async def closet(create_closet, user):
+    return await create_closet(user)

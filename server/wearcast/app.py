@@ -14,11 +14,16 @@ from wearcast.context import AppContext, create_context
 from wearcast.error_handlers import register_error_handlers
 from wearcast.errors import ErrorResponse
 from wearcast.health import router as health_router
+from wearcast.items.router import router as items_router
 from wearcast.media.images import MAX_UPLOAD_BYTES
 from wearcast.media.router import router as media_router
 from wearcast.middleware import BodyLimitMiddleware, RequestLogMiddleware, SessionRenewalMiddleware
+from wearcast.outfits.router import router as outfits_router
+from wearcast.planned_outfits.router import router as planned_outfits_router
 from wearcast.settings import Settings
+from wearcast.sync.router import router as sync_router
 from wearcast.vision.router import router as vision_router
+from wearcast.wear_logs.router import router as wear_logs_router
 from wearcast.weather.router import router as weather_router
 
 MAX_JSON_BYTES = 256 * 1024
@@ -32,6 +37,11 @@ ROUTERS = [
     weather_router,
     cities_router,
     vision_router,
+    items_router,
+    outfits_router,
+    wear_logs_router,
+    planned_outfits_router,
+    sync_router,
 ]
 
 

@@ -1,0 +1,1 @@
+"""The garments in a closet."""

@@ -1,0 +1,6 @@
+from enum import StrEnum
+
+
+class OutfitSource(StrEnum):
+    MANUAL = "manual"
+    RECOMMENDED = "recommended"

@@ -1,0 +1,1 @@
+"""Outfits planned for a day."""

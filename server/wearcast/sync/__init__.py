@@ -1,0 +1,1 @@
+"""Revisions, tombstones and merging for the records that the app replicates."""

@@ -1,0 +1,1 @@
+"""Records of what was worn on a day."""
