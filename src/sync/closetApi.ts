@@ -27,28 +27,32 @@ export function createClosetApi(
   const requestOptions = { client, signal, throwOnError: true } as const;
 
   function requestOperation(operation: Operation): Promise<unknown> {
-    const options = { ...requestOptions, path: { id: operation.id } };
+    const { id } = operation;
+    const item = { ...requestOptions, path: { item_id: id } };
+    const outfit = { ...requestOptions, path: { outfit_id: id } };
+    const wearLog = { ...requestOptions, path: { wear_log_id: id } };
+    const plan = { ...requestOptions, path: { planned_outfit_id: id } };
     switch (operation.type) {
       case 'create_item':
-        return sdk.createItem({ ...options, body: operation.body });
+        return sdk.createItem({ ...item, body: operation.body });
       case 'update_item':
-        return sdk.updateItem({ ...options, body: operation.body });
+        return sdk.updateItem({ ...item, body: operation.body });
       case 'delete_item':
-        return sdk.deleteItem(options);
+        return sdk.deleteItem(item);
       case 'create_outfit':
-        return sdk.createOutfit({ ...options, body: operation.body });
+        return sdk.createOutfit({ ...outfit, body: operation.body });
       case 'update_outfit':
-        return sdk.updateOutfit({ ...options, body: operation.body });
+        return sdk.updateOutfit({ ...outfit, body: operation.body });
       case 'delete_outfit':
-        return sdk.deleteOutfit(options);
+        return sdk.deleteOutfit(outfit);
       case 'create_wear_log':
-        return sdk.createWearLog({ ...options, body: operation.body });
+        return sdk.createWearLog({ ...wearLog, body: operation.body });
       case 'delete_wear_log':
-        return sdk.deleteWearLog(options);
+        return sdk.deleteWearLog(wearLog);
       case 'create_planned_outfit':
-        return sdk.createPlannedOutfit({ ...options, body: operation.body });
+        return sdk.createPlannedOutfit({ ...plan, body: operation.body });
       case 'delete_planned_outfit':
-        return sdk.deletePlannedOutfit(options);
+        return sdk.deletePlannedOutfit(plan);
     }
   }
 
