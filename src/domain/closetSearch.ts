@@ -33,8 +33,8 @@ function getSearchText(item: Item): string {
   let text = searchTextCache.get(item);
   if (text === undefined) {
     const { singular, plural } = CATEGORY_LABELS[item.category];
-    const tags = `${item.colors.join(' ')} ${item.style_tags.join(' ')}`;
-    text = foldText(` ${item.name} ${item.brand ?? ''} ${tags} ${singular} ${plural}`);
+    const typedText = foldText(`${item.name} ${item.brand ?? ''} ${item.style_tags.join(' ')}`);
+    text = ` ${typedText} ${item.colors.join(' ')} ${singular} ${plural}`.toLowerCase();
     if (text.includes(' grey') || text.includes(' gray')) text += ' grey gray';
     searchTextCache.set(item, text);
   }

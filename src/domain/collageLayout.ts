@@ -53,18 +53,18 @@ function selectSeparatesTemplate(hasOuterwear: boolean, smallItemCount: number):
   if (smallItemCount === 0) {
     return {
       garments: [
-        [0.05, 0.03, 0.66, 0.43],
-        [0.4, 0.43, 0.55, 0.54],
+        [0.03, 0.06, 0.57, 0.52],
+        [0.55, 0.27, 0.42, 0.69],
       ],
     };
   }
   if (smallItemCount === 1) {
     return {
       garments: [
-        [0.26, 0.03, 0.68, 0.43],
-        [0.05, 0.43, 0.48, 0.54],
+        [0.03, 0.05, 0.57, 0.5],
+        [0.56, 0.23, 0.41, 0.72],
       ],
-      smallItems: [0.53, 0.52, 0.44, 0.44],
+      smallItems: [0.05, 0.57, 0.5, 0.38],
     };
   }
   return {
@@ -84,7 +84,7 @@ function selectSingleGarmentTemplate(hasOuterwear: boolean, smallItemCount: numb
           outerwear: [0.03, 0.04, 0.48, 0.52],
           smallItems: [0.04, 0.56, 0.45, 0.41],
         }
-      : { garments: [[0.48, 0.26, 0.5, 0.7]], outerwear: [0.03, 0.04, 0.5, 0.6] };
+      : { garments: [[0.47, 0.2, 0.51, 0.77]], outerwear: [0.03, 0.04, 0.49, 0.58] };
   }
   if (smallItemCount === 0) return { garments: [[0.08, 0.06, 0.84, 0.88]] };
   return smallItemCount === 1
@@ -147,9 +147,10 @@ export function buildDefaultLayout(items: readonly LayoutItem[]): ItemPlacement[
   const smallItems = filterItems('accessory', 'bag', 'shoes');
 
   // A wear log, or an outfit whose item changed category, need not follow the slot rules.
-  if (garments.length === 0 || garments.length > 2 || outerwear.length > 1) {
-    return placeInGrid(sortedItems, FULL_CANVAS);
-  }
+  const isIrregular = garments.length === 0 || garments.length > 2 || outerwear.length > 1;
+  // A top without a bottom would leave most of a dress's tall box empty.
+  const isLoneTop = garments.length === 1 && sortedItems[0]?.category === 'top';
+  if (isIrregular || isLoneTop) return placeInGrid(sortedItems, FULL_CANVAS);
 
   const selectTemplate =
     garments.length === 2 ? selectSeparatesTemplate : selectSingleGarmentTemplate;

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 export const MAX_STYLE_TAGS = 5;
+export const MAX_STYLE_TAG_LENGTH = 30;
 
 /** Turns " #Smart  Casual " into "smart casual". */
 export function normalizeStyleTag(tag: string): string {

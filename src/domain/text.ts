@@ -1,7 +1,3 @@
-const COMBINING_MARKS = /[\u0300-\u036f\u064b-\u065f]/g;
-const APOSTROPHES_AND_HYPHENS = /['`\u2018\u2019\u02bc\u2010-\u2015-]/g;
-const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
-
 /** Letters that Unicode normalisation does not decompose. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -14,14 +10,15 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
 };
 
+/** Those letters, then combining marks, apostrophes and hyphens, which are removed. */
+const FOLDED_CHARACTERS = /[ßæœøłđıς\u0300-\u036f\u064b-\u065f'`\u2018\u2019\u02bc\u2010-\u2015-]/g;
+
 /** Returns `text` for comparison: lower case, without accents, apostrophes or hyphens. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(COMBINING_MARKS, '')
-    .replace(APOSTROPHES_AND_HYPHENS, '')
-    .replace(NON_ASCII_CHARACTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+    .replace(FOLDED_CHARACTERS, (character) => LETTER_REPLACEMENTS[character] ?? '');
 }
 
 /** Compares by code unit, which orders ISO dates and IDs and is the same in every locale. */

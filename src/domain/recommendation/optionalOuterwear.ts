@@ -27,7 +27,8 @@ export function findOptionalOuterwear(
 
   if (isOuterwearNeeded(conditions.lowestFeelsC)) {
     const temperature = formatTemperature(conditions.lowestFeelsC, unit);
-    return selectLayer(layers, `It will feel like ${temperature}`);
+    const timeOfDay = isOuterwearNeeded(conditions.feelsC) ? 'outside' : 'later';
+    return selectLayer(layers, `Feels like ${temperature} ${timeOfDay}`);
   }
 
   const band = getWeatherBand(conditions.lowestFeelsC);
