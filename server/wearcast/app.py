@@ -15,6 +15,7 @@ from wearcast.error_handlers import register_error_handlers
 from wearcast.errors import ErrorResponse
 from wearcast.health import router as health_router
 from wearcast.items.router import router as items_router
+from wearcast.jobs import run_scheduler
 from wearcast.media.images import MAX_UPLOAD_BYTES
 from wearcast.media.router import router as media_router
 from wearcast.middleware import BodyLimitMiddleware, RequestLogMiddleware, SessionRenewalMiddleware
@@ -50,6 +51,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with AsyncExitStack() as stack:
         stack.push_async_callback(context.engine.dispose)
+        await stack.enter_async_context(run_scheduler(context))
         yield
 
 

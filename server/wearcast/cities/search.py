@@ -19,16 +19,11 @@ CITY_LIST_FILE = Path(__file__).with_name("cities.tsv.gz")
 MAX_RESULT_COUNT = 10
 # Shorter prefixes of alternate names would put unrelated large cities first.
 MIN_ALTERNATE_PREFIX_LENGTH = 6
-ABBREVIATIONS = {"st": "saint", "ft": "fort", "mt": "mount"}
 
 
 def normalize_name(name: str) -> str:
     """Return `name` as lower-case ASCII words that are separated by single spaces."""
     return " ".join(re.findall(r"[a-z0-9]+", re.sub(r"['`]", "", anyascii(name).lower())))
-
-
-def expand_abbreviations(normalized_name: str) -> str:
-    return " ".join(ABBREVIATIONS.get(word, word) for word in normalized_name.split())
 
 
 class NameIndex:

@@ -1,0 +1,24 @@
+"""The production entry point: `uvicorn wearcast.main:app`."""
+
+from wearcast.accounts.smtp import SmtpMailer
+from wearcast.adapters import Adapters
+from wearcast.app import create_app
+from wearcast.logs import configure_logging
+from wearcast.settings import ProductionSettings
+from wearcast.vision.builtin_adapter import BuiltinVision
+from wearcast.vision.chat_completions import select_tagger
+from wearcast.weather.open_meteo import OpenMeteoProvider
+
+configure_logging()
+settings = ProductionSettings()
+builtin_vision = BuiltinVision()
+
+app = create_app(
+    settings,
+    Adapters(
+        mailer=SmtpMailer(settings),
+        weather_provider=OpenMeteoProvider(settings),
+        tagger=select_tagger(settings, builtin_vision),
+        cutout_generator=builtin_vision,
+    ),
+)
