@@ -1,3 +1,6 @@
+// A zone behind UTC with daylight saving exposes date faults that UTC hides.
+process.env.TZ = 'America/Los_Angeles';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

@@ -1,18 +1,49 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useProfileRefresh } from '../queries/profile';
+import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
+import { CitySearchScreen } from '../screens/CitySearchScreen';
+import { CreditsScreen } from '../screens/CreditsScreen';
+import { EditNameScreen } from '../screens/EditNameScreen';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { useProfile, useSessionStore } from '../stores/sessionStore';
 import { TabNavigator } from './TabNavigator';
 import type { StackParams } from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function SignedInNavigator(): ReactElement {
+  useProfileRefresh();
+  const isOnboarded = useProfile().is_onboarded;
+  const isResettingPassword = useSessionStore((state) => state.isResettingPassword);
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Group screenOptions={{ presentation: 'modal' }}></Stack.Group>
+      {isResettingPassword ? (
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      ) : !isOnboarded ? (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      ) : (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Group screenOptions={{ presentation: 'modal' }}>
+            <Stack.Screen name="EditName" component={EditNameScreen} />
+            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          </Stack.Group>
+        </>
+      )}
+      <Stack.Screen
+        name="CitySearch"
+        component={CitySearchScreen}
+        options={{ presentation: 'modal' }}
+      />
     </Stack.Navigator>
   );
 }

@@ -13,7 +13,8 @@ export type TabParams = {
 export type StackParams = {
   SignIn: { token: string } | undefined;
   SignUp: { email: string };
-  VerifyEmail: { email: string; intent: 'signIn' | 'signUp' | 'resetPassword' };
+  VerifyEmail: { email: string };
+  ResetPassword: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   CitySearch: undefined;
@@ -37,6 +38,9 @@ export type StackParams = {
 
   Profile: undefined;
   Settings: undefined;
+  EditName: undefined;
+  ChangePassword: undefined;
+  Credits: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<

@@ -8,9 +8,15 @@ type SessionState = {
   session: Session | null;
   /** The account whose session the server rejected. Its unsent edits are still on the device. */
   expiredEmail: string | null;
+  /** True from a "Forgot password" sign-in until the user chooses a password or skips it. */
+  isResettingPassword: boolean;
 };
 
-export const useSessionStore = create<SessionState>(() => ({ session: null, expiredEmail: null }));
+export const useSessionStore = create<SessionState>(() => ({
+  session: null,
+  expiredEmail: null,
+  isResettingPassword: false,
+}));
 
 /** Returns the signed-in user's profile, which is also available offline. */
 export function useProfile(): Profile {
@@ -25,8 +31,12 @@ export function getSessionToken(): string | null {
   return useSessionStore.getState().session?.token ?? null;
 }
 
-export function startSession({ token, profile }: Session): void {
-  useSessionStore.setState({ session: { token, profile }, expiredEmail: null });
+export function startSession(session: Session, { isResettingPassword = false } = {}): void {
+  useSessionStore.setState({ session, expiredEmail: null, isResettingPassword });
+}
+
+export function finishPasswordReset(): void {
+  useSessionStore.setState({ isResettingPassword: false });
 }
 
 export function renewSessionToken(token: string): void {

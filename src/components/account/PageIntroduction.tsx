@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '../../styles/metrics';
+import { AppText } from '../common/AppText';
+import { Illustration, type IllustrationName } from '../common/Illustration';
+
+/** Below this window height, an illustration would push the page's controls out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
+
+type Props = { illustration?: IllustrationName; title: string; message: string };
+
+export function PageIntroduction({ illustration, title, message }: Props): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.introduction}>
+      {illustration && height >= MIN_ILLUSTRATED_HEIGHT && (
+        <Illustration name={illustration} height={height * 0.2} />
+      )}
+      <AppText role="heading" variant="title" isCentered>
+        {title}
+      </AppText>
+      <AppText color="secondaryText" isCentered>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,36 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+
+import { AppText } from '../components/common/AppText';
+import { ListGroup } from '../components/common/ListGroup';
+import { ListRow } from '../components/common/ListRow';
+import { NavigationHeader } from '../components/common/NavigationHeader';
+import { Screen } from '../components/common/Screen';
+import { ScreenContent } from '../components/common/ScreenContent';
+import { ExportRow } from '../components/settings/ExportRow';
+import { IdentitySettings } from '../components/settings/IdentitySettings';
+import { PreferenceSettings } from '../components/settings/PreferenceSettings';
+import type { StackScreenProps } from '../navigation/types';
+
+export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
+  return (
+    <Screen>
+      <NavigationHeader title="Settings" />
+      <ScreenContent>
+        <PreferenceSettings />
+        <IdentitySettings />
+        <ListGroup>
+          <ExportRow />
+          <ListRow
+            icon="information-outline"
+            label="Data credits"
+            onPress={() => navigation.navigate('Credits')}
+          />
+        </ListGroup>
+        <AppText variant="caption" color="secondaryText" isCentered>
+          Wearcast {Constants.expoConfig?.version}
+        </AppText>
+      </ScreenContent>
+    </Screen>
+  );
+}
