@@ -7,7 +7,7 @@ import { useServices } from '../services/ServicesContext';
  * Asks before the screen closes while `hasUnsavedChanges` is true. Call the returned function
  * after saving, so that the navigation which follows is not questioned.
  */
-export function useDiscardPrompt(hasUnsavedChanges: boolean): () => void {
+export function useDiscardPrompt(hasUnsavedChanges: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const isSaved = useRef(false);
@@ -23,6 +23,9 @@ export function useDiscardPrompt(hasUnsavedChanges: boolean): () => void {
       }));
     if (shouldLeave) {
       navigation.dispatch(data.action);
+      if (!isSaved.current) {
+        onDiscard?.();
+      }
     }
   });
 

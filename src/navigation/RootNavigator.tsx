@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import type { ReactElement } from 'react';
 
 import { ClosetProvider } from '../stores/closetProvider';
+import { ImportProvider } from '../stores/importProvider';
 import { useSessionStore } from '../stores/sessionStore';
 import { useColors, useIsDarkTheme } from '../styles/theme';
 import { linking } from './linking';
@@ -28,7 +29,9 @@ export function RootNavigator({ onReady }: Props): ReactElement {
     <NavigationContainer theme={theme} linking={linking} onReady={onReady}>
       {userId ? (
         <ClosetProvider key={userId} userId={userId}>
-          <SignedInNavigator />
+          <ImportProvider>
+            <SignedInNavigator />
+          </ImportProvider>
         </ClosetProvider>
       ) : (
         <SignedOutNavigator />

@@ -19,7 +19,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   CitySearch: undefined;
 
-  AddItem: { photoUri: string };
+  AddItem: { draftId: string; origin: 'camera' | 'library' | 'review' };
   ImportReview: undefined;
   ItemDetail: { itemId: string };
   EditItem: { itemId: string };

@@ -57,9 +57,8 @@ export function ItemPickerGrid(props: ItemPickerGridProps): ReactElement {
       />
       <CategoryChips items={matchingItems} value={category} onChange={setCategory} />
       <Grid
-        // A new filter starts at the top of its results.
-        key={`${category}:${query}`}
         layout="tile"
+        scrollResetKey={`${category}:${query}`}
         data={visibleItems}
         extraData={selectedIds}
         emptyState={emptyState}

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -30,6 +30,10 @@ type Props<Entry> = Pick<
   isLoading?: boolean;
   /** Extra space after the last row, for a floating button. */
   bottomPadding?: number;
+  /** Selects the entries that take a whole row. */
+  isFullWidth?: (entry: Entry) => boolean;
+  /** The grid returns to its top when this changes, as it should for a new filter. */
+  scrollResetKey?: unknown;
 };
 
 export function Grid<Entry extends { id: string }>({
@@ -40,12 +44,19 @@ export function Grid<Entry extends { id: string }>({
   emptyState,
   isLoading,
   bottomPadding = spacing.lg,
+  isFullWidth,
+  scrollResetKey,
   ...props
 }: Props<Entry>): ReactElement {
   const { width } = useWindowDimensions();
   const bottomInset = useBottomInset();
   const { minColumnCount, maxCellWidth, aspectRatio } = LAYOUTS[layout];
   const columnCount = Math.max(minColumnCount, Math.floor(width / maxCellWidth));
+  const listRef = useRef<FlashListRef<Entry>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   const skeleton = (
     <View accessible role="progressbar" accessibilityLabel="Loading" style={styles.skeletonGrid}>
@@ -60,7 +71,11 @@ export function Grid<Entry extends { id: string }>({
   return (
     <FlashList
       key={columnCount}
+      ref={listRef}
       numColumns={columnCount}
+      overrideItemLayout={(cell, entry) => {
+        cell.span = isFullWidth?.(entry) ? columnCount : 1;
+      }}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item }) => <View style={styles.cell}>{renderEntry(item)}</View>}
       ListHeaderComponent={header}

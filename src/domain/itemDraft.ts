@@ -1,0 +1,101 @@
+import type { Item, TagSuggestion } from '../api/generated';
+import { getSuggestedFormValues, itemFormSchema, type ItemFormValues } from './itemForm';
+
+/** An uploaded photo. Its `use_cutout` is true only if the server trusts the cutout. */
+export type UploadedPhoto = Pick<Item, 'photo_path' | 'cutout_path' | 'use_cutout'>;
+
+export type TaggingResult =
+  { status: 'suggested'; suggestion: TagSuggestion } | { status: 'noItem' } | { status: 'failed' };
+
+export type DraftStage = 'queued' | 'uploading' | 'tagging' | 'complete' | 'failed';
+
+/** A photo on its way into the closet. */
+export type ItemDraft = {
+  /** Becomes the item's ID, so that saving twice creates one item. */
+  id: string;
+  /** The picker's URI, until the compressed copy is stored. */
+  sourceUri: string | null;
+  stage: DraftStage;
+  /** In the user's words. Set only when `stage` is 'failed'. */
+  errorMessage: string | null;
+  photo: UploadedPhoto | null;
+  tagging: TaggingResult | null;
+  /** Kept apart from `tagging`, so that a late suggestion cannot overwrite them. */
+  edits: Partial<ItemFormValues>;
+  /** The user's choice between cutout and original, if they made one. */
+  prefersCutout: boolean | null;
+};
+
+type NewItemFields = Omit<Item, 'id' | 'created_at' | 'updated_at' | 'wear_count' | 'last_worn_on'>;
+
+export function createDraft(id: string, sourceUri: string): ItemDraft {
+  return {
+    id,
+    sourceUri,
+    stage: 'queued',
+    errorMessage: null,
+    photo: null,
+    tagging: null,
+    edits: {},
+    prefersCutout: null,
+  };
+}
+
+function getSuggestion({ tagging }: ItemDraft): TagSuggestion | null {
+  return tagging?.status === 'suggested' ? tagging.suggestion : null;
+}
+
+export function getDraftValues(draft: ItemDraft): ItemFormValues {
+  return { ...getSuggestedFormValues(getSuggestion(draft)), ...draft.edits };
+}
+
+export function getDraftPhoto({ photo, prefersCutout }: ItemDraft): UploadedPhoto | null {
+  return (
+    photo && {
+      ...photo,
+      use_cutout: photo.cutout_path !== null && (prefersCutout ?? photo.use_cutout),
+    }
+  );
+}
+
+/** Returns null while the photo is not uploaded, or a required field is missing or invalid. */
+export function toItemFields(draft: ItemDraft): NewItemFields | null {
+  const photo = getDraftPhoto(draft);
+  const { data: fields } = itemFormSchema.safeParse(getDraftValues(draft));
+  if (!photo || !fields) return null;
+  return {
+    ...fields,
+    ...photo,
+    ai_tagged: getSuggestion(draft) !== null,
+    status: 'active',
+    is_unavailable: false,
+    is_prioritized: false,
+  };
+}
+
+export function isDraftPending({ stage }: ItemDraft): boolean {
+  return stage !== 'complete' && stage !== 'failed';
+}
+
+export function isDraftReady(draft: ItemDraft): boolean {
+  return draft.stage === 'complete' && toItemFields(draft) !== null;
+}
+
+export function canRetryDraft({ stage, tagging }: ItemDraft): boolean {
+  return stage === 'failed' || (stage === 'complete' && tagging?.status === 'failed');
+}
+
+/** Stays true after the user fills in what the suggestion lacked, so the draft does not move. */
+export function isDraftUncertain(draft: ItemDraft): boolean {
+  if (isDraftPending(draft)) return false;
+  const suggestion = getSuggestion(draft);
+  return !suggestion?.category || suggestion.colors.length === 0 || !isDraftReady(draft);
+}
+
+/** Puts uncertain drafts first, and otherwise keeps the order of picking. */
+export function sortDraftsForReview(drafts: readonly ItemDraft[]): ItemDraft[] {
+  return [
+    ...drafts.filter(isDraftUncertain),
+    ...drafts.filter((draft) => !isDraftUncertain(draft)),
+  ];
+}
