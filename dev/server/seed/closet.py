@@ -17,11 +17,10 @@ from wearcast.items.service import create_item
 from wearcast.media.models import MediaPurpose
 from wearcast.media.service import store_media
 from wearcast.media.storage import MediaStorage
-from wearcast.outfits.day_records import create_day_record
 from wearcast.outfits.enums import OutfitSource
 from wearcast.outfits.schemas import OutfitCreate
 from wearcast.outfits.service import create_outfit
-from wearcast.planned_outfits.models import PlannedOutfitRecord
+from wearcast.planned_outfits.router import create_planned_outfit
 from wearcast.planned_outfits.schemas import PlannedOutfitCreate
 from wearcast.sync.writer import ClosetWriter, lock_closet
 from wearcast.wear_logs.schemas import WearLogCreate
@@ -91,7 +90,7 @@ async def seed_planned_outfit(closet: ClosetWriter, outfit: SeededOutfit, planne
         outfit_id=outfit.id,
         created_at=get_current_time(),
     )
-    await create_day_record(closet, PlannedOutfitRecord, uuid4(), body)
+    await create_planned_outfit(uuid4(), body, closet)
 
 
 async def seed_closet(

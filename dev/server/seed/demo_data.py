@@ -4,6 +4,7 @@ from pathlib import Path
 
 from pydantic import BaseModel, TypeAdapter
 
+from wearcast.feed.enums import ReportReason
 from wearcast.items.enums import Category, Color, ItemStatus, Season
 
 DEMO_DIRECTORY = Path(__file__).parents[2] / "demo"
@@ -42,6 +43,16 @@ class DemoOutfit(BaseModel):
     slugs: list[str]
 
 
+class DemoPost(BaseModel):
+    caption: str
+    style_tags: list[str]
+    slugs: list[str]
+    is_by_demo: bool = False
+    # Liked and saved by the demo account.
+    is_saved: bool = False
+    report_reasons: list[ReportReason] = []
+
+
 def read_demo_file(file_name: str) -> bytes:
     return (DEMO_DIRECTORY / file_name).read_bytes()
 
@@ -51,3 +62,5 @@ LOGINS = Logins.model_validate_json(read_demo_file("logins.json"))
 GARMENTS = TypeAdapter(list[Garment]).validate_json(read_demo_file("garments.json"))
 GARMENTS_BY_SLUG = {garment.slug: garment for garment in GARMENTS}
 OUTFITS = TypeAdapter(list[DemoOutfit]).validate_json(read_demo_file("outfits.json"))
+# Newest first.
+POSTS = TypeAdapter(list[DemoPost]).validate_json(read_demo_file("posts.json"))
