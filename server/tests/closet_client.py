@@ -2,6 +2,8 @@
 
 from uuid import uuid4
 
+from tests.user_client import UserClient
+
 CREATED_AT = "2020-01-01T00:00:00Z"
 
 
@@ -57,20 +59,10 @@ def build_planned_outfit_body(item_ids, **fields):
     return {**defaults, "item_ids": item_ids, "created_at": CREATED_AT, **fields}
 
 
-class ClosetClient:
-    """`request` returns any response; the other methods fail the test unless they succeed."""
-
+class ClosetClient(UserClient):
     def __init__(self, client, user, photo_path):
-        self.client = client
-        self.user = user
+        super().__init__(client, user)
         self.photo_path = photo_path
-
-    async def request(self, method, path, body=None):
-        return await self.client.request(method, path, json=body, headers=self.user.headers)
-
-    async def write(self, method, path, body=None):
-        response = await self.request(method, path, body)
-        assert response.status_code == 204, response.text
 
     async def create_record(self, collection, body):
         record_id = generate_id()
@@ -104,9 +96,7 @@ class ClosetClient:
         await self.write("DELETE", f"/{collection}/{record_id}")
 
     async def get_changes(self, cursor=None):
-        response = await self.request("GET", f"/sync?cursor={cursor}" if cursor else "/sync")
-        assert response.status_code == 200, response.text
-        return response.json()
+        return await self.read(f"/sync?cursor={cursor}" if cursor else "/sync")
 
     async def get_cursor(self):
         return (await self.get_changes())["cursor"]

@@ -10,9 +10,12 @@ from wearcast.accounts.auth_router import router as auth_router
 from wearcast.accounts.profile_router import router as profile_router
 from wearcast.adapters import Adapters
 from wearcast.cities.router import router as cities_router
+from wearcast.cities.search import load_city_index
 from wearcast.context import AppContext, create_context
 from wearcast.error_handlers import register_error_handlers
 from wearcast.errors import ErrorResponse
+from wearcast.feed.moderation_router import router as moderation_router
+from wearcast.feed.router import router as feed_router
 from wearcast.health import router as health_router
 from wearcast.items.router import router as items_router
 from wearcast.jobs import run_scheduler
@@ -43,12 +46,16 @@ ROUTERS = [
     wear_logs_router,
     planned_outfits_router,
     sync_router,
+    feed_router,
+    moderation_router,
 ]
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
+    # Loaded now, so that the first search does not block the event loop.
+    load_city_index()
     async with AsyncExitStack() as stack:
         stack.push_async_callback(context.engine.dispose)
         await stack.enter_async_context(run_scheduler(context))

@@ -1,0 +1,1 @@
+"""Public posts, reactions to them and their moderation."""
