@@ -6,6 +6,9 @@ import type { FileService } from '../services/types';
 import type { Operation } from './operations';
 import type { Rejection } from './outbox';
 
+/** A large closet is megabytes, which the default timeout does not allow on a slow connection. */
+const FULL_SNAPSHOT_TIMEOUT_MS = 90_000;
+
 /** Each function throws if its request gets no response or is aborted. */
 export type ClosetApi = {
   /** Returns null if the server accepted `operation`. */
@@ -72,8 +75,9 @@ export function createClosetApi(
     },
 
     async getChanges(cursor) {
-      const query = cursor === null ? {} : { cursor };
-      const { data } = await sdk.getChanges({ ...requestOptions, query });
+      const options =
+        cursor === null ? { timeout: FULL_SNAPSHOT_TIMEOUT_MS } : { query: { cursor } };
+      const { data } = await sdk.getChanges({ ...requestOptions, ...options });
       return data;
     },
   };

@@ -11,7 +11,7 @@ import {
   updateEntry,
 } from './outbox';
 
-export const MAX_SERVER_ERROR_COUNT = 5;
+const MAX_SERVER_ERROR_COUNT = 5;
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
@@ -34,7 +34,7 @@ export async function pushOutbox({ store, api }: PushContext): Promise<DeferredE
     const rejection = await sendEntry({ store, api }, entry);
 
     // A record that the server never had needs no deletion.
-    if (rejection === null || (rejection.status === 404 && isDelete(operation))) {
+    if (rejection === null || (rejection.code === 'not_found' && isDelete(operation))) {
       changeOutbox(store, (outbox) => acknowledgeEntry(outbox, entry));
     } else if (rejection.status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(rejection.status)) {
       return { sequence, rejection };

@@ -126,6 +126,14 @@ it('rejects nothing while every request gets a 500', async () => {
   expect(listStatuses()).toEqual(['pending', 'pending']);
 });
 
+it("does not take a proxy's 404 as the acknowledgement of a deletion", async () => {
+  engine.replyToWrite.mockReturnValue({ status: 404, data: '<html>Not Found</html>' });
+
+  await engine.sync();
+
+  expect(listStatuses()).toEqual(['rejected', 'rejected']);
+});
+
 it('sends a rejected entry again on retry', async () => {
   engine.replyToWrite.mockReturnValueOnce({ status: 422 });
   await engine.sync();

@@ -11,7 +11,7 @@ import {
 } from './itemImages';
 import { serializeTask } from './serializeTask';
 
-export const MAX_CONCURRENT_DOWNLOADS = 4;
+const MAX_CONCURRENT_DOWNLOADS = 4;
 
 export type ThumbnailCacheDependencies = {
   userId: string;
