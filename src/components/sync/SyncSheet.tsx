@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../domain/text';
-import { useSyncStatus } from '../../stores/closetHooks';
+import { useClosetActions, useSyncStatus } from '../../stores/closetHooks';
 import { spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -19,6 +19,7 @@ type Props = { isVisible: boolean; onClose: () => void };
 
 export function SyncSheet({ isVisible, onClose }: Props): ReactElement {
   const status = useSyncStatus();
+  const { retryRejectedEntry } = useClosetActions();
   const [isSyncing, setIsSyncing] = useState(false);
   const summary = summarizeSyncStatus(status);
   const visibleEntries = status.rejectedEntries.slice(0, MAX_VISIBLE_ENTRY_COUNT);
@@ -26,6 +27,7 @@ export function SyncSheet({ isVisible, onClose }: Props): ReactElement {
 
   async function syncNow(): Promise<void> {
     setIsSyncing(true);
+    status.rejectedEntries.forEach((entry) => retryRejectedEntry(entry.sequence));
     await status.refresh();
     setIsSyncing(false);
   }
@@ -59,7 +61,7 @@ export function SyncSheet({ isVisible, onClose }: Props): ReactElement {
         </AppText>
       )}
       <Button
-        label="Sync now"
+        label={visibleEntries.length > 1 ? 'Retry all' : 'Sync now'}
         icon="sync"
         variant="secondary"
         isLoading={isSyncing}
