@@ -35,6 +35,12 @@ function addHours(time: string, hourCount: number): string {
   return new Date(Date.parse(`${time}Z`) + hourCount * HOUR_MS).toISOString().slice(0, 16);
 }
 
+/** Estimates from a forecast entry's `time` whether the sun is up. */
+export function isDaytime(time: string): boolean {
+  const hour = Number(time.slice(11, 13));
+  return hour >= DAYTIME_START_HOUR && hour < DAYTIME_END_HOUR;
+}
+
 /** Returns the entries from the first one until 20:00 that day, and at least three hours ahead. */
 export function getRemainingHours(hours: readonly HourlyForecast[]): HourlyForecast[] {
   const startTime = hours[0]?.time;
@@ -74,8 +80,6 @@ export function projectWeather(
   const [day] = days;
   if (now - fetchedAt <= WEATHER_MAX_AGE_MS || !day) return remaining;
 
-  const hourOfDay = Number(time.slice(11, 13));
-  const isDaytime = hourOfDay >= DAYTIME_START_HOUR && hourOfDay < DAYTIME_END_HOUR;
   return {
     ...remaining,
     temp_c: hour?.temp_c ?? estimateDaytimeTemperature(day.min_c, day.max_c),
@@ -84,6 +88,6 @@ export function projectWeather(
     code: (hour ?? day).code,
     max_c: day.max_c,
     min_c: day.min_c,
-    is_day: time === firstTime ? weather.is_day : isDaytime,
+    is_day: time === firstTime ? weather.is_day : isDaytime(time),
   };
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/common/Icon';
+import { useReminderNavigation } from '../hooks/useReminderNavigation';
 import { ClosetScreen } from '../screens/ClosetScreen';
 import { FeedScreen } from '../screens/FeedScreen';
 import { FittingScreen } from '../screens/FittingScreen';
@@ -30,6 +31,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useReminderNavigation();
 
   function getTabOptions(name: keyof TabParams): BottomTabNavigationOptions {
     const { label, icon, activeIcon } = TABS[name];

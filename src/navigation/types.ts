@@ -3,7 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
-  Today: { requiredItemId: string } | undefined;
+  Today: { requiredItemId?: string } | undefined;
   Closet: undefined;
   Outfits: undefined;
   Fitting: { itemIds: string[]; outfitId?: string } | undefined;

@@ -10,6 +10,8 @@ import { ScreenContent } from '../components/common/ScreenContent';
 import { ExportRow } from '../components/settings/ExportRow';
 import { IdentitySettings } from '../components/settings/IdentitySettings';
 import { PreferenceSettings } from '../components/settings/PreferenceSettings';
+import { SessionSettings } from '../components/settings/SessionSettings';
+import { ReminderSettings } from '../components/today/ReminderSettings';
 import type { StackScreenProps } from '../navigation/types';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
@@ -18,6 +20,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       <NavigationHeader title="Settings" />
       <ScreenContent>
         <PreferenceSettings />
+        <ReminderSettings />
         <IdentitySettings />
         <ListGroup>
           <ExportRow />
@@ -27,6 +30,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
             onPress={() => navigation.navigate('Credits')}
           />
         </ListGroup>
+        <SessionSettings />
         <AppText variant="caption" color="secondaryText" isCentered>
           Wearcast {Constants.expoConfig?.version}
         </AppText>

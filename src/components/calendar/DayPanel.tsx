@@ -1,0 +1,92 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { getCurrentConditions, getForecastConditions } from '../../domain/conditions';
+import { formatDate, type LocalDate } from '../../domain/dates';
+import type { CalendarDay } from '../../domain/plannedOutfits';
+import { formatTemperature } from '../../domain/units';
+import { describeWeatherCode } from '../../domain/weatherCodes';
+import { useLogWear, type Wear } from '../../hooks/useLogWear';
+import { useWeather } from '../../queries/weather';
+import { useServices } from '../../services/ServicesContext';
+import { useClosetActions } from '../../stores/closetHooks';
+import { useProfile } from '../../stores/sessionStore';
+import { showToast } from '../../stores/toastStore';
+import { Section } from '../common/Section';
+import { WeatherIcon } from '../today/WeatherIcon';
+import { OutfitSourceButtons } from './OutfitSourceButtons';
+import { PlanCard } from './PlanCard';
+import { PlanSuggestions } from './PlanSuggestions';
+import { WearLogCard } from './WearLogCard';
+
+type Props = { date: LocalDate; today: LocalDate; day?: CalendarDay };
+
+/** The wears and plan of `date`. A future date takes a plan; any other takes wears. */
+export function DayPanel({ date, today, day }: Props): ReactElement {
+  const { haptics } = useServices();
+  const { createPlannedOutfit, deletePlannedOutfit } = useClosetActions();
+  const logWear = useLogWear();
+  const unit = useProfile().temp_unit;
+  const weather = useWeather().report?.weather;
+  const forecast = weather?.daily_forecast.find((entry) => entry.date === date);
+  const isFuture = date > today;
+  const plan = day?.pendingPlan;
+
+  const conditions = useMemo(() => {
+    if (!weather) {
+      return null;
+    }
+    return date === today ? getCurrentConditions(weather) : getForecastConditions(weather, date);
+  }, [weather, date, today]);
+
+  function planOutfit({ itemIds, outfitId }: Wear): void {
+    const planId = createPlannedOutfit({
+      planned_on: date,
+      item_ids: itemIds,
+      outfit_id: outfitId,
+    });
+    haptics.playSelection();
+    showToast(`Planned for ${formatDate(date, 'short')}`, {
+      label: 'Undo',
+      // A new plan replaces the date's previous one, so creating that again undoes it.
+      onPress: () => (plan ? createPlannedOutfit(plan) : deletePlannedOutfit(planId)),
+    });
+  }
+
+  function describeDay(): string | undefined {
+    if (forecast) {
+      const [high, low] = [forecast.max_c, forecast.min_c].map((celsius) =>
+        formatTemperature(celsius, unit),
+      );
+      return `${describeWeatherCode(forecast.code).label}, ${high} / ${low}`;
+    }
+    if (isFuture) {
+      return 'No forecast for this day yet';
+    }
+    return day ? undefined : 'Nothing logged. What did you wear?';
+  }
+
+  return (
+    <Section
+      title={formatDate(date, 'long')}
+      description={describeDay()}
+      action={forecast && <WeatherIcon code={forecast.code} size={28} />}
+    >
+      {day?.wearLogs.map((log) => (
+        <WearLogCard key={log.id} log={log} />
+      ))}
+      {plan && <PlanCard plan={plan} today={today} conditions={conditions} />}
+      {isFuture && !plan && conditions && (
+        <PlanSuggestions
+          date={date}
+          conditions={conditions}
+          onSelect={(itemIds) => planOutfit({ itemIds })}
+        />
+      )}
+      {isFuture ? (
+        <OutfitSourceButtons verb="Plan" onSelect={planOutfit} />
+      ) : (
+        <OutfitSourceButtons verb="Log" onSelect={(wear) => logWear({ ...wear, date })} />
+      )}
+    </Section>
+  );
+}

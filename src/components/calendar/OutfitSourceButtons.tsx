@@ -1,0 +1,91 @@
+import { xor } from 'es-toolkit';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '../../domain/text';
+import type { Wear } from '../../hooks/useLogWear';
+import { spacing } from '../../styles/metrics';
+import { ItemPickerSheet } from '../closet/ItemPickerSheet';
+import { Button } from '../common/Button';
+import { OutfitPickerSheet } from '../outfit/OutfitPickerSheet';
+
+/** The server's limit for a wear log or a plan. */
+const MAX_ITEM_COUNT = 20;
+
+type Props = {
+  verb: 'Log' | 'Plan';
+  /** Called after the sheet has closed, so that it may show a dialog. */
+  onSelect: (selection: Wear) => void;
+};
+
+/** Picks a saved outfit or a set of items. */
+export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
+  const [openSheet, setOpenSheet] = useState<'outfit' | 'items' | null>(null);
+  const [itemIds, setItemIds] = useState<string[]>([]);
+  const selection = useRef<Wear | null>(null);
+  const isOverLimit = itemIds.length > MAX_ITEM_COUNT;
+
+  function closeWith(wear: Wear): void {
+    selection.current = wear;
+    setOpenSheet(null);
+  }
+
+  function submitSelection(): void {
+    if (selection.current) {
+      onSelect(selection.current);
+      selection.current = null;
+      setItemIds([]);
+    }
+  }
+
+  const sheetProps = { onClose: () => setOpenSheet(null), onClosed: submitSelection };
+  return (
+    <View style={styles.buttons}>
+      <Button
+        label={`${verb} an outfit`}
+        icon="tshirt-crew-outline"
+        variant="secondary"
+        size="small"
+        onPress={() => setOpenSheet('outfit')}
+        style={styles.button}
+      />
+      <Button
+        label="Pick items"
+        icon="hanger"
+        variant="secondary"
+        size="small"
+        onPress={() => setOpenSheet('items')}
+        style={styles.button}
+      />
+      <OutfitPickerSheet
+        {...sheetProps}
+        isVisible={openSheet === 'outfit'}
+        title={`${verb} an outfit`}
+        onSelect={(outfit) => closeWith({ itemIds: outfit.item_ids, outfitId: outfit.id })}
+      />
+      <ItemPickerSheet
+        {...sheetProps}
+        isVisible={openSheet === 'items'}
+        title="Pick items"
+        selectedIds={itemIds}
+        onSelect={({ id }) => setItemIds(xor(itemIds, [id]))}
+        footer={
+          <Button
+            label={
+              isOverLimit
+                ? `Pick up to ${MAX_ITEM_COUNT} items`
+                : `${verb} ${formatCount(itemIds.length, 'item')}`
+            }
+            isDisabled={itemIds.length === 0 || isOverLimit}
+            onPress={() => closeWith({ itemIds })}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

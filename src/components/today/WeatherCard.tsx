@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatTemperature, formatWindSpeed } from '../../domain/units';
+import { describeWeatherCode } from '../../domain/weatherCodes';
+import type { WeatherReport } from '../../queries/weather';
+import { useProfile } from '../../stores/sessionStore';
+import { radii, spacing } from '../../styles/metrics';
+import { createStyles } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { HourlyStrip } from './HourlyStrip';
+import { WeatherIcon } from './WeatherIcon';
+import { WeatherMetric } from './WeatherMetric';
+import { WeatherSource } from './WeatherSource';
+
+type Props = { report: WeatherReport };
+
+export function WeatherCard({ report }: Props): ReactElement {
+  const styles = useStyles();
+  const unit = useProfile().temp_unit;
+  const { weather } = report;
+  const high = formatTemperature(weather.max_c, unit);
+  const low = formatTemperature(weather.min_c, unit);
+  const wind = formatWindSpeed(weather.wind_kmh, unit);
+
+  return (
+    <View role="region" accessibilityLabel="Weather" style={styles.card}>
+      <View style={styles.current}>
+        <AppText variant="display">{formatTemperature(weather.temp_c, unit)}</AppText>
+        <View style={styles.details}>
+          <AppText variant="labelBold">
+            {describeWeatherCode(weather.code).label}, feels like{' '}
+            {formatTemperature(weather.feels_c, unit)}
+          </AppText>
+          <View style={styles.metrics}>
+            <WeatherMetric
+              icon="thermometer"
+              value={`${high} / ${low}`}
+              accessibilityLabel={`High ${high}, low ${low}`}
+            />
+            {weather.precip_prob !== null && (
+              <WeatherMetric
+                icon="umbrella-outline"
+                value={`${weather.precip_prob}%`}
+                accessibilityLabel={`${weather.precip_prob}% chance of rain`}
+              />
+            )}
+            <WeatherMetric icon="weather-windy" value={wind} accessibilityLabel={`Wind ${wind}`} />
+          </View>
+        </View>
+        <WeatherIcon code={weather.code} isDay={weather.is_day} size={36} />
+      </View>
+      <HourlyStrip hours={weather.hourly_forecast} unit={unit} />
+      <WeatherSource report={report} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.accentTint,
+  },
+  current: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: { flex: 1, gap: 2 },
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

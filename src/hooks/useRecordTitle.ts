@@ -1,0 +1,10 @@
+import type { PlannedOutfit, WearLog } from '../api/generated';
+import { suggestOutfitName } from '../domain/outfitName';
+import { useOutfit } from '../stores/closetHooks';
+import { useItemList } from './useItemList';
+
+/** Returns the name of the saved outfit of a wear or plan, or else one made from its items. */
+export function useRecordTitle(record: WearLog | PlannedOutfit): string {
+  const items = useItemList(record.item_ids);
+  return useOutfit(record.outfit_id)?.name || suggestOutfitName(items);
+}
