@@ -6,11 +6,11 @@ the post. The opposite order could deadlock with the deletion of the post.
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wearcast.errors import NotFoundError
-from wearcast.feed.models import Like, PostRecord, Report
+from wearcast.feed.models import Like, PostRecord, Report, SavedPost
 
 
 async def lock_post(
@@ -26,13 +26,12 @@ async def lock_post(
 
 async def lock_affected_posts(session: AsyncSession, user_id: UUID) -> None:
     """Lock the posts that the deletion of a user changes, in an order that cannot deadlock."""
-    post_ids = (
-        select(PostRecord.id)
-        .where(PostRecord.author_id == user_id)
-        .union(
-            select(Like.post_id).where(Like.user_id == user_id),
-            select(Report.post_id).where(Report.user_id == user_id),
-        )
+    post_ids = union(
+        select(PostRecord.id).where(PostRecord.author_id == user_id),
+        *(
+            select(model.post_id).where(model.user_id == user_id)
+            for model in (Like, SavedPost, Report)
+        ),
     )
     await session.execute(
         select(PostRecord.id)

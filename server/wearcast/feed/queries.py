@@ -68,10 +68,12 @@ SAVED_POSTS = PagedQuery(
 
 
 def build_post_fields(row: Row[*tuple[Any, ...]], signer: MediaSigner) -> dict[str, Any]:
+    # One signature covers both sizes, and signing is a large part of a page's cost.
+    image_url = signer.create_url(row.image_path)
     return {
         **row._asdict(),
-        "image_url": signer.create_url(row.image_path),
-        "thumbnail_url": signer.create_url(row.image_path, MediaSize.THUMBNAIL),
+        "image_url": image_url,
+        "thumbnail_url": f"{image_url}&size={MediaSize.THUMBNAIL}",
     }
 
 

@@ -29,9 +29,11 @@ def build_change_query(
     columns = [getattr(model, name) for name in schema.model_fields if name != "item_ids"]
     if issubclass(model, ItemListRecord):
         columns.append(model.build_item_ids_column())
-    return select(*columns).where(
+    query = select(*columns).where(
         model.owner_id == bindparam("owner_id"), model.revision > bindparam("after_revision")
     )
+    # Records of similar age have similar timestamps, so this order compresses best.
+    return query.order_by(model.created_at) if issubclass(model, SyncedRecord) else query
 
 
 RECORD_QUERIES = {
