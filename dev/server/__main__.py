@@ -1,21 +1,22 @@
 """The development entry: `server/.venv/bin/python -m dev.server`, from the repository root."""
 
-from dev.server.settings import DEMO_LOGINS, DevSettings
+from dev.server.seed import LOGINS
+from dev.server.settings import DevSettings
 from dev.server.stand_ins import StandIns
 from dev.server.startup import create_dev_app, require_postgresql, seed_demo_data, serve_app
 
 ACCOUNT_DESCRIPTIONS = {
-    "demo": "a full closet",
-    "new": "starts at Onboarding",
-    "moderator": "reviews reported posts",
+    LOGINS.emails.demo: "a full closet",
+    LOGINS.emails.new: "starts at Onboarding",
+    LOGINS.emails.moderator: "reviews reported posts",
 }
 
 
 def print_test_logins(port: int) -> None:
     print(f"\nWearcast API: http://localhost:{port} (sign-in mails are printed here)")
-    print(f"Test logins, all with the password {DEMO_LOGINS['password']}:")
-    for account, description in ACCOUNT_DESCRIPTIONS.items():
-        print(f"  {DEMO_LOGINS['emails'][account]:<24}{description}")
+    print(f"Test logins, all with the password {LOGINS.password}:")
+    for email, description in ACCOUNT_DESCRIPTIONS.items():
+        print(f"  {email:<24}{description}")
     print(flush=True)
 
 

@@ -9,7 +9,7 @@ from sqlalchemy import delete, select
 
 from dev.server.fake_tagger import TaggerMode
 from dev.server.fake_weather import build_record
-from dev.server.settings import DEMO_LOGINS
+from dev.server.seed import LOGINS
 from dev.server.stand_ins import StandIns
 from wearcast.accounts.models import LocationMode, User, UserSession
 from wearcast.accounts.passwords import password_context
@@ -21,7 +21,7 @@ from wearcast.rate_limits import RateLimitCounter
 from wearcast.schemas import RequestSchema, ResponseSchema
 
 # Hashed once, because a hash takes longer than the rest of creating an account.
-PASSWORD_HASH = password_context.hash(DEMO_LOGINS["password"])
+PASSWORD_HASH = password_context.hash(LOGINS.password)
 CITY_COLUMNS = {
     "location_mode": LocationMode.CITY,
     "city_name": "London",
@@ -81,7 +81,7 @@ async def create_account(
     )
     token = await start_session(session, context.settings, user)
     profile = build_profile(user, context.media_signer)
-    return Account(email=user.email, password=DEMO_LOGINS["password"], token=token, profile=profile)
+    return Account(email=user.email, password=LOGINS.password, token=token, profile=profile)
 
 
 @router.get("/mails")

@@ -1,4 +1,3 @@
-import json
 from pathlib import Path
 
 from pydantic import HttpUrl, SecretStr
@@ -8,7 +7,6 @@ from server.tests.databases import get_database_name
 from wearcast.settings import EnvironmentSettings, Settings
 
 DEV_DIRECTORY = Path(__file__).parents[1]
-DEMO_LOGINS = json.loads((DEV_DIRECTORY / "demo" / "logins.json").read_bytes())
 
 
 class DevSettings(EnvironmentSettings):

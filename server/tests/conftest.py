@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 import pytest
+import time_machine
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import delete
 
@@ -15,6 +16,7 @@ from wearcast.accounts.models import MagicLink, User
 from wearcast.accounts.sessions import start_session
 from wearcast.adapters import Adapters
 from wearcast.app import create_api
+from wearcast.clock import get_current_time
 from wearcast.context import create_context
 from wearcast.media.images import transcode_image
 from wearcast.media.models import MediaFile, MediaPurpose
@@ -157,3 +159,15 @@ def create_closet(client, upload_image):
 @pytest.fixture
 async def closet(create_closet, user):
     return await create_closet(user)
+
+
+@pytest.fixture
+def list_media_files(settings):
+    return lambda: sorted(file.name for file in settings.media_directory.glob("*/*"))
+
+
+@pytest.fixture
+def travel():
+    """Stop the clock. `travel.shift(delta)` advances it."""
+    with time_machine.travel(get_current_time(), tick=False) as traveller:
+        yield traveller

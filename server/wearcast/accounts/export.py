@@ -13,6 +13,7 @@ from wearcast.accounts.models import User
 from wearcast.accounts.profile import build_profile
 from wearcast.context import AppContext
 from wearcast.media.models import MediaFile
+from wearcast.sync.service import begin_snapshot, select_all_records
 
 
 class ChunkBuffer(BytesIO):
@@ -53,11 +54,13 @@ async def load_records(session: AsyncSession, context: AppContext, user: User) -
     profile_fields = profile.model_dump(exclude={"avatar_url", "body_photo_url"})
     return {
         "profile": {**profile_fields, "avatar_path": user.avatar_path},
+        **dict(await select_all_records(session, user.id)),
     }
 
 
 async def export_account(session: AsyncSession, context: AppContext, user: User) -> Iterator[bytes]:
     """Read the rows now, and return a stream that needs no database connection."""
+    await begin_snapshot(session)
     records = await load_records(session, context, user)
     paths = await session.scalars(
         select(MediaFile.path).where(MediaFile.owner_id == user.id).order_by(MediaFile.created_at)

@@ -37,9 +37,13 @@ class Authentication:
     is_renewal_due: bool
 
 
+def create_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_token(settings: Settings, session_id: UUID, expires_at: datetime) -> str:
     claims = {"sid": str(session_id), "exp": expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, create_signing_key(settings))
 
 
 async def start_session(
@@ -62,7 +66,7 @@ async def authenticate_token(
 ) -> Authentication:
     """Load the session that `token` names, with its user, or raise 401."""
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, create_signing_key(settings), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("The session token is invalid or expired") from error
     now = get_current_time()

@@ -2,6 +2,7 @@
 
 import asyncio
 from email.message import EmailMessage
+from email.policy import SMTP
 from email.utils import formatdate, make_msgid, parseaddr
 from urllib.parse import unquote
 
@@ -12,6 +13,8 @@ from wearcast.errors import ApiError, ErrorCode
 from wearcast.settings import MailSettings
 
 TIMEOUT_SECONDS = 10
+# The longest line that SMTP allows. The default of 78 would split the link in the raw message.
+MESSAGE_POLICY = SMTP.clone(max_line_length=998)
 
 
 class SmtpMailer:
@@ -23,7 +26,7 @@ class SmtpMailer:
         self.timeout_seconds = timeout_seconds
 
     def build_message(self, mail: Mail) -> EmailMessage:
-        message = EmailMessage()
+        message = EmailMessage(MESSAGE_POLICY)
         message["From"] = self.sender
         message["To"] = mail.recipient
         message["Subject"] = mail.subject

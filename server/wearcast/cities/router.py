@@ -10,9 +10,8 @@ from wearcast.schemas import Text
 router = APIRouter(tags=["weather"])
 
 
-# Not async: the first call loads the index, which must not block the event loop.
 @router.get("/cities")
-def search_cities(q: Annotated[Text, Query(max_length=100)], user: CurrentUser) -> list[City]:
+async def search_cities(q: Annotated[Text, Query(max_length=100)], user: CurrentUser) -> list[City]:
     """Return up to 10 cities with a name that starts with `q`, the most populous first.
 
     Case, accents and punctuation are ignored. A region or country can follow the name.

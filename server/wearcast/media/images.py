@@ -1,9 +1,11 @@
 """Decoding and encoding of images. These functions are CPU-bound: use `run_cpu_bound`."""
 
+import struct
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms
 
 from wearcast.errors import ApiError, ErrorCode
 from wearcast.media.models import MediaPurpose
@@ -14,9 +16,20 @@ MAX_EDGE_PIXELS = 1600
 # The JPEG decoder also opens multi-picture files.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 FULL_SIZE_QUALITY = 85
-THUMBNAIL_QUALITIES = (72, 50, 30, 12, 0)
+THUMBNAIL_QUALITIES = (72, 55, 40, 25, 10, 0)
 
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, struct.error)
+# ImageOps.exif_transpose also rewrites the EXIF block, which raises for some corrupt tags.
+TRANSPOSITION_BY_ORIENTATION: dict[object, Image.Transpose] = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -45,49 +58,76 @@ THUMBNAIL_LIMITS = {
 }
 
 
-def convert_to_srgb(image: Image.Image) -> Image.Image:
-    """Return `image` in RGB with sRGB colours, composited onto white if it is transparent."""
-    icc_profile = image.info.get("icc_profile")
+def get_reduced_size(image: Image.Image, max_edge_pixels: int) -> tuple[int, int]:
+    scale = min(1, max_edge_pixels / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
+
+
+def reduce_image(image: Image.Image, max_edge_pixels: int) -> Image.Image:
+    """Return a copy of `image` that fits `max_edge_pixels`.
+
+    `Image.thumbnail` would reduce the short edge of a very narrow image to zero.
+    """
+    size = get_reduced_size(image, max_edge_pixels)
+    # The gap averages whole blocks first, which leaves few pixels for the costly filter.
+    return image.resize(size, Image.Resampling.LANCZOS, reducing_gap=2)
+
+
+def read_orientation(image: Image.Image) -> object:
+    """Return the EXIF orientation. Corrupt metadata is no reason to refuse intact pixels."""
+    with suppress(*DECODING_ERRORS):
+        return image.getexif().get(ExifTags.Base.Orientation)
+    return None
+
+
+def convert_to_8_bit_channels(image: Image.Image) -> Image.Image:
+    """Return `image` in a mode that can be resampled: RGBA, RGB, CMYK or L."""
     if image.mode == "I;16":
         # Pillow clips 16-bit values on conversion, which would give a white image.
-        image = image.point(lambda value: value / 257).convert("L")
+        return image.point(lambda value: value / 257).convert("L")
     if image.has_transparency_data:
-        background = Image.new("RGBA", image.size, "white")
-        image = Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
-    if image.mode not in ("RGB", "CMYK", "L"):
-        image = image.convert("RGB")
-    if icc_profile:
-        try:
-            transform = ImageCms.buildTransform(
-                BytesIO(icc_profile), SRGB_PROFILE, image.mode, "RGB"
+        return image if image.mode == "RGBA" else image.convert("RGBA")
+    return image if image.mode in ("RGB", "CMYK", "L") else image.convert("RGB")
+
+
+def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
+    """Return `image` in RGB with sRGB colours, composited onto white if it is transparent."""
+    if image.mode == "RGBA":
+        image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
+    # Viewers ignore a corrupt profile too, so the user has seen the unconverted colours.
+    with suppress(ImageCms.PyCMSError):
+        # The transform takes longer than all other steps, and most photos are already sRGB.
+        if icc_profile and "sRGB" not in ImageCms.getProfileDescription(BytesIO(icc_profile)):
+            source_profile = BytesIO(icc_profile)
+            return ImageCms.buildTransform(source_profile, SRGB_PROFILE, image.mode, "RGB").apply(
+                image
             )
-            return transform.apply(image)
-        except ImageCms.PyCMSError:
-            # Viewers ignore a corrupt profile too, so the user saw the unconverted colours.
-            pass
     return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def decode_image(content: bytes, max_edge_pixels: int = MAX_EDGE_PIXELS) -> Image.Image:
     """Return `content` as an upright sRGB image without metadata, or raise 413 or 415."""
-    too_large_error = ApiError(
-        ErrorCode.IMAGE_TOO_LARGE, f"The image exceeds {MAX_PIXEL_COUNT} pixels"
-    )
     try:
         image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
-            raise too_large_error
+            raise Image.DecompressionBombError
         # A JPEG can be decoded at a fraction of its size, which saves time and memory.
-        scale = min(1, max_edge_pixels / max(image.size))
-        image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
-        ImageOps.exif_transpose(image, in_place=True)
-        image = convert_to_srgb(image)
+        image.draft(None, get_reduced_size(image, max_edge_pixels))
+        image.load()
+        icc_profile = image.info.get("icc_profile")
+        transposition = TRANSPOSITION_BY_ORIENTATION.get(read_orientation(image))
+        image = convert_to_8_bit_channels(image)
     except Image.DecompressionBombError as error:
-        raise too_large_error from error
-    except (OSError, SyntaxError, ValueError) as error:
+        message = f"The image exceeds {MAX_PIXEL_COUNT} pixels"
+        raise ApiError(ErrorCode.IMAGE_TOO_LARGE, message) from error
+    except DECODING_ERRORS as error:
         message = "The file is not a complete JPEG, PNG or WebP image"
         raise ApiError(ErrorCode.UNSUPPORTED_IMAGE, message) from error
-    image.thumbnail((max_edge_pixels, max_edge_pixels), Image.Resampling.LANCZOS)
+    # Reduced first, so that the remaining steps copy few pixels.
+    image = reduce_image(image, max_edge_pixels)
+    if transposition is not None:
+        image = image.transpose(transposition)
+    image = convert_to_srgb(image, icc_profile)
     image.info.clear()
     return image
 
@@ -104,9 +144,7 @@ def encode_jpeg(image: Image.Image) -> bytes:
 
 def encode_thumbnail(image: Image.Image, limits: ThumbnailLimits) -> bytes:
     """Return a WebP at the highest of `THUMBNAIL_QUALITIES` that fits `limits`."""
-    # Averaging whole blocks first leaves few pixels for the costly filter.
-    thumbnail = image.reduce(max(1, max(image.size) // (2 * limits.edge_pixels)))
-    thumbnail.thumbnail((limits.edge_pixels, limits.edge_pixels), Image.Resampling.LANCZOS)
+    thumbnail = reduce_image(image, limits.edge_pixels)
     for quality in THUMBNAIL_QUALITIES:
         content = save_image(thumbnail, "WEBP", quality=quality, alpha_quality=50, method=2)
         if len(content) <= limits.byte_count:
