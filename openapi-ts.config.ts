@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: 'src/api/generated',
+  // Deleting the directory first would make a running Metro lose track of its files.
+  output: { path: 'src/api/generated', clean: false },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/typescript',
