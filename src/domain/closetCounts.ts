@@ -1,4 +1,4 @@
-import type { Category, Color, Item } from '../api/generated';
+import type { Category, Color, Item, Outfit } from '../api/generated';
 import { CATEGORIES } from './options';
 import { compareStrings, foldText } from './text';
 
@@ -7,13 +7,13 @@ export type ValueCount<T extends string = string> = { value: T; count: number };
 const MAX_BRAND_SUGGESTIONS = 5;
 
 /** Counts each value, most frequent first and then alphabetically. */
-function countValues<T extends string>(
-  items: readonly Item[],
-  getValues: (item: Item) => readonly T[],
+function countValues<Entry, T extends string>(
+  entries: readonly Entry[],
+  getValues: (entry: Entry) => readonly T[],
 ): ValueCount<T>[] {
   const counts = new Map<T, number>();
-  for (const item of items) {
-    for (const value of getValues(item)) counts.set(value, (counts.get(value) ?? 0) + 1);
+  for (const entry of entries) {
+    for (const value of getValues(entry)) counts.set(value, (counts.get(value) ?? 0) + 1);
   }
   return Array.from(counts, ([value, count]) => ({ value, count })).sort(
     (first, second) => second.count - first.count || compareStrings(first.value, second.value),
@@ -34,6 +34,10 @@ export function countStyleTags(items: readonly Item[]): ValueCount[] {
 
 export function countColors(items: readonly Item[]): ValueCount<Color>[] {
   return countValues(items, (item) => item.colors);
+}
+
+export function countOccasions(outfits: readonly Outfit[]): ValueCount[] {
+  return countValues(outfits, (outfit) => (outfit.occasion ? [outfit.occasion] : []));
 }
 
 /** Returns the closet's most common brands that contain `input`, each in its usual spelling. */
