@@ -41,7 +41,7 @@ export function createDraft(id: string, sourceUri: string): ItemDraft {
   };
 }
 
-function getSuggestion({ tagging }: ItemDraft): TagSuggestion | null {
+export function getSuggestion({ tagging }: ItemDraft): TagSuggestion | null {
   return tagging?.status === 'suggested' ? tagging.suggestion : null;
 }
 

@@ -2,10 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useProfileRefresh } from '../queries/profile';
+import { AddItemScreen } from '../screens/AddItemScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { CitySearchScreen } from '../screens/CitySearchScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
+import { EditItemScreen } from '../screens/EditItemScreen';
 import { EditNameScreen } from '../screens/EditNameScreen';
+import { ImportReviewScreen } from '../screens/ImportReviewScreen';
+import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
@@ -30,10 +34,14 @@ export function SignedInNavigator(): ReactElement {
       ) : (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+          <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           <Stack.Group screenOptions={{ presentation: 'modal' }}>
+            <Stack.Screen name="AddItem" component={AddItemScreen} />
+            <Stack.Screen name="EditItem" component={EditItemScreen} />
             <Stack.Screen name="EditName" component={EditNameScreen} />
             <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           </Stack.Group>

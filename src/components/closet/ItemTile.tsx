@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '../../api/generated';
-import { CATEGORY_LABELS } from '../../domain/options';
+import { getItemName } from '../../domain/itemText';
 import { radii, spacing } from '../../styles/metrics';
 import { createStyles } from '../../styles/theme';
 import { Icon } from '../common/Icon';
@@ -25,7 +25,7 @@ export const ItemTile = memo(function ItemTile({
   onLongPress,
 }: Props): ReactElement {
   const styles = useStyles();
-  const name = item.name || CATEGORY_LABELS[item.category].singular;
+  const name = getItemName(item);
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}

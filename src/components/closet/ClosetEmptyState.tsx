@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { CONNECTION_MESSAGE } from '../../api/errorMessages';
+import { useItems, useSyncStatus } from '../../stores/closetHooks';
+import { EmptyState } from '../common/EmptyState';
+import type { ClosetView } from './useClosetView';
+
+type Props = { view: ClosetView; onAdd: () => void };
+
+/** Explains why the grid shows no items, and offers the way out. */
+export function ClosetEmptyState({ view, onAdd }: Props): ReactElement {
+  const items = useItems();
+  const { initialSync, isOnline, refresh } = useSyncStatus();
+  const { status } = view.options;
+
+  if (items.length === 0 && initialSync === 'failed') {
+    return (
+      <EmptyState
+        illustration={isOnline ? 'error' : 'offline'}
+        title="We couldn’t load your closet"
+        message={isOnline ? 'Wearcast isn’t answering right now.' : CONNECTION_MESSAGE}
+        action={{ label: 'Retry', icon: 'refresh', onPress: () => void refresh() }}
+      />
+    );
+  }
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        illustration="closet"
+        title="Your closet is empty"
+        message="Photograph your clothes and we’ll cut them out and tag them for you."
+        action={{ label: 'Add', icon: 'plus', onPress: onAdd }}
+      />
+    );
+  }
+  if (items.some((item) => item.status === status)) {
+    return (
+      <EmptyState
+        illustration="search"
+        title="No matches"
+        message="Try other words or fewer filters."
+        action={{ label: 'Clear filters', onPress: view.clearFilters }}
+      />
+    );
+  }
+  return status === 'archived' ? (
+    <EmptyState
+      illustration="closet"
+      title="Nothing is archived"
+      message="Archive what you no longer wear to keep it out of your outfits."
+    />
+  ) : (
+    <EmptyState
+      illustration="closet"
+      title="Everything is archived"
+      action={{ label: 'Show archived', onPress: () => view.updateOptions({ status: 'archived' }) }}
+    />
+  );
+}

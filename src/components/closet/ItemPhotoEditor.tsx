@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import type { Item } from '../../api/generated';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { type PhotoSource, usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { useChangeItemPhoto } from '../../queries/itemPhoto';
+import { useClosetActions } from '../../stores/closetHooks';
+import { showToast } from '../../stores/toastStore';
+import { ActionSheet } from '../common/ActionSheet';
+import { Banner } from '../common/Banner';
+import { CutoutButton } from './CutoutButton';
+import { ItemImage } from './ItemImage';
+import { PhotoButton } from './PhotoButton';
+import { PhotoFrame } from './PhotoFrame';
+import { PhotoProgress } from './PhotoProgress';
+
+type Props = { item: Item };
+
+/** An item's large photo, with the controls that switch its cutout, rotate it and replace it. */
+export function ItemPhotoEditor({ item }: Props): ReactElement {
+  const { updateItem } = useClosetActions();
+  const pickPhotos = usePhotoPicker();
+  const isOnline = useIsOnline();
+  const { mutate: changePhoto, isPending, error, variables } = useChangeItemPhoto(item);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openSheet(): void {
+    if (isOnline) {
+      setIsSheetVisible(true);
+    } else {
+      showToast('Changing a photo needs a connection.');
+    }
+  }
+
+  async function replacePhoto(source: PhotoSource): Promise<void> {
+    const [sourceUri] = await pickPhotos(source);
+    if (sourceUri) {
+      changePhoto({ type: 'replace', sourceUri });
+    }
+  }
+
+  const controls = (
+    <>
+      <PhotoButton
+        label="Photo"
+        accessibilityLabel="Change photo"
+        icon="camera-outline"
+        side="left"
+        onPress={openSheet}
+      />
+      <CutoutButton photo={item} onChange={(use_cutout) => updateItem(item.id, { use_cutout })} />
+    </>
+  );
+
+  return (
+    <>
+      <PhotoFrame overlay={isPending ? <PhotoProgress label="Updating photo" /> : controls}>
+        <ItemImage item={item} size="full" />
+      </PhotoFrame>
+      {error && (
+        <Banner
+          tone="error"
+          message={`We couldn’t change the photo. ${getErrorMessage(error)}`}
+          action={{ label: 'Retry', onPress: () => changePhoto(variables) }}
+        />
+      )}
+      <ActionSheet
+        title="Change photo"
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        actions={[
+          { label: 'Rotate', icon: 'rotate-right', onPress: () => changePhoto({ type: 'rotate' }) },
+          {
+            label: 'Take a new photo',
+            icon: 'camera-outline',
+            onPress: () => void replacePhoto('camera'),
+          },
+          {
+            label: 'Choose from Photos',
+            icon: 'image-outline',
+            onPress: () => void replacePhoto('library'),
+          },
+        ]}
+      />
+    </>
+  );
+}

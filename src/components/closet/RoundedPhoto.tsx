@@ -1,0 +1,37 @@
+import { Image, type ImageProps } from 'expo-image';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii } from '../../styles/metrics';
+
+/** Sizes a clipping frame to the photo, since a radius on the image would round its empty box. */
+export function RoundedPhoto(props: ImageProps): ReactElement {
+  const [box, setBox] = useState<{ width: number; height: number }>();
+  const [aspectRatio, setAspectRatio] = useState<number>();
+  const frame = box &&
+    aspectRatio && {
+      width: Math.min(box.width, box.height * aspectRatio),
+      height: Math.min(box.height, box.width / aspectRatio),
+    };
+  return (
+    <View
+      style={[styles.fill, styles.centered]}
+      onLayout={(event) => setBox(event.nativeEvent.layout)}
+    >
+      <View style={[styles.frame, frame || styles.fill]}>
+        <Image
+          contentFit="contain"
+          style={styles.fill}
+          {...props}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { width: '100%', height: '100%' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  frame: { overflow: 'hidden', borderRadius: radii.tile / 2 },
+});

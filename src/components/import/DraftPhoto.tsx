@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { getDraftPhoto, isDraftPending, type ItemDraft } from '../../domain/itemDraft';
+import { useServices } from '../../services/ServicesContext';
+import { useImportQueue } from '../../stores/importHooks';
+import { getImportPhotoPath } from '../../stores/importStorage';
+import { ItemImage } from '../closet/ItemImage';
+import { RoundedPhoto } from '../closet/RoundedPhoto';
+
+const PENDING_BLUR_RADIUS = 14;
+
+type Props = { draft: ItemDraft; size: 'thumbnail' | 'full' };
+
+/** Fills its parent with the draft's photo: blurred while it is analysed, then its cutout. */
+export function DraftPhoto({ draft, size }: Props): ReactElement | null {
+  const { files } = useServices();
+  const { userId } = useImportQueue();
+  const photo = getDraftPhoto(draft);
+  const isPending = isDraftPending(draft);
+
+  // The picker's original is not shown, because decoding many of them would exhaust memory.
+  if (draft.sourceUri !== null) {
+    return null;
+  }
+  if (photo?.use_cutout && !isPending) {
+    return <ItemImage item={{ ...photo, id: draft.id }} size={size} />;
+  }
+  return (
+    <RoundedPhoto
+      source={{ uri: files.getUri(getImportPhotoPath(userId, draft.id)) }}
+      blurRadius={isPending ? PENDING_BLUR_RADIUS : 0}
+      recyclingKey={draft.id}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { getDraftValues, isDraftPending, type ItemDraft } from '../../domain/itemDraft';
+import { CATEGORY_LABELS } from '../../domain/options';
+import { formatCount } from '../../domain/text';
+
+export function describeImport(drafts: readonly ItemDraft[], isOnline: boolean): string {
+  const pendingCount = drafts.filter(isDraftPending).length;
+  if (pendingCount === 0) {
+    return `${formatCount(drafts.length, 'photo')} to review`;
+  }
+  return isOnline
+    ? `Tagging photos: ${drafts.length - pendingCount} of ${drafts.length} done`
+    : `${formatCount(pendingCount, 'photo')} waiting for a connection`;
+}
+
+export function getDraftName(draft: ItemDraft): string {
+  const { name, category } = getDraftValues(draft);
+  return name.trim() || (category ? CATEGORY_LABELS[category].singular : 'New item');
+}
+
+/** Returns why a draft needs the user's attention, or null if the suggestion is complete. */
+export function describeDraftProblem({ errorMessage, tagging }: ItemDraft): string | null {
+  if (errorMessage || !tagging) {
+    return errorMessage;
+  }
+  if (tagging.status === 'suggested') {
+    return tagging.suggestion.category ? null : 'What kind of item is this?';
+  }
+  return tagging.status === 'noItem' ? 'No item detected' : 'Tag manually';
+}
