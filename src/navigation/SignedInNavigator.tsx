@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useProfileRefresh } from '../queries/profile';
 import { AddItemScreen } from '../screens/AddItemScreen';
+import { CalendarScreen } from '../screens/CalendarScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { CitySearchScreen } from '../screens/CitySearchScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
@@ -36,6 +37,7 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
+          <Stack.Screen name="Calendar" component={CalendarScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
