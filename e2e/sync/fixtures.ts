@@ -20,7 +20,7 @@ type Fixtures = {
 };
 
 export const test = base.extend<Fixtures>({
-  startDevice: async ({}, use) => {
+  startDevice: async ({ resetServer: _ }, use) => {
     const devices: Device[] = [];
     await use(async (account) => {
       const device = new Device();

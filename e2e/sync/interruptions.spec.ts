@@ -1,4 +1,8 @@
-import { buildItemFields } from '../../src/testing/closetBuilders';
+import { createClosetStorage } from '../../src/sync/closetStorage';
+import { createEntries } from '../../src/sync/outbox';
+import { buildItem } from '../../src/testing/builders';
+import { buildItemFields, buildSnapshot, buildUpdateItem } from '../../src/testing/closetBuilders';
+import { createMemoryStorage } from '../../src/testing/memoryStorage';
 import { uploadDrawing } from '../support/api';
 import { expect, fetchServerCloset, fetchServerItem, test } from './fixtures';
 
@@ -77,4 +81,23 @@ test('a cold start offline has the closet, its edits and its thumbnail', async (
   expect(phone.getItem(shirtId)?.name).toBe('Edited offline');
   expect(phone.engine.store.getState().thumbnailFileNames.size).toBe(1);
   expect([...phone.fileContents.values()].map((file) => file.type)).toEqual(['image/webp']);
+});
+
+test('a cursor from before a restore replaces the snapshot and keeps the outbox', async ({
+  account,
+  phone,
+  shirtId,
+}) => {
+  const lostItem = buildItem({ name: 'Created after the backup' });
+  const snapshot = buildSnapshot({ cursor: `${'0'.repeat(32)}.9`, items: [lostItem] });
+  const update = buildUpdateItem(shirtId, { name: 'Unsent', updated_at: new Date().toISOString() });
+  await phone.kill();
+  phone.rows.clear();
+  const storage = createClosetStorage(createMemoryStorage(phone.rows), account.profile.id);
+  await storage.save({ snapshot, outbox: createEntries([update], 1) });
+  await phone.restart();
+
+  await phone.sync();
+
+  expect(phone.replica.items.list).toMatchObject([{ id: shirtId, name: 'Unsent' }]);
 });
