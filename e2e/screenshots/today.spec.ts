@@ -15,6 +15,7 @@ test('suggestions', async ({ page }) => {
   await page.getByRole('switch', { name: 'Lock this piece' }).click();
   await captureScreen(page, 'today-swap');
   await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.getByRole('button', { name: 'Style this' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-week');
@@ -22,6 +23,7 @@ test('suggestions', async ({ page }) => {
   // Offline, so that the wear stays on this device and the demo account is unchanged.
   await setOffline(page, true);
   await pressButton(page, 'Wear this');
+  await page.getByRole('region', { name: 'Weather' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-worn-offline');
 });
 

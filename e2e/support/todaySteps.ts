@@ -5,6 +5,13 @@ import type { Locator, Page } from '@playwright/test';
 import type { ItemCreate, SyncResponse, Weather } from '../../src/api/generated';
 import { type Account, callApi, createItem } from './api';
 
+/** The items of exactly one outfit. */
+export const BASIC_CLOSET = {
+  Shirt: { category: 'top' },
+  Jeans: { category: 'bottom' },
+  Trainers: { category: 'shoes' },
+} as const;
+
 export function setWeather(body: Partial<Weather> | { fail: true }): Promise<void> {
   return callApi('PUT', '/dev/weather', { body });
 }

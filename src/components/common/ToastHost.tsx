@@ -12,8 +12,8 @@ import { Touchable } from './Touchable';
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 7_000;
-/** Clears the tab bar and a screen footer. */
-const BOTTOM_OFFSET = 82;
+/** Clears the tab bar and the main action above it, which must stay pressable. */
+const BOTTOM_OFFSET = 142;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();

@@ -94,6 +94,6 @@ const useStyles = createStyles((colors) => ({
   collage: { position: 'absolute' },
   item: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   lockBadge: { padding: 6, borderRadius: radii.circle, backgroundColor: colors.accent },
-  saveButton: { position: 'absolute', top: 2, right: 2 },
+  saveButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   note: { backgroundColor: colors.background },
 }));

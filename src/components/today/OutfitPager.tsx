@@ -1,6 +1,6 @@
 import { clamp, minBy, range } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../styles/metrics';
@@ -8,7 +8,9 @@ import { Touchable } from '../common/Touchable';
 
 const PAGE_GAP = spacing.sm;
 /** Leaves room for the edge of a neighbouring page on both sides. */
-const PAGE_WIDTH_RATIO = 0.8;
+const PAGE_WIDTH_RATIO = 0.75;
+/** Keeps the actions on a 667-high screen. A page's captions grow with the font scale. */
+const MIN_HEIGHT = 210;
 
 type Props = {
   pages: ReactNode[];
@@ -20,6 +22,7 @@ type Props = {
 export function OutfitPager({ pages, activeIndex, onIndexChange }: Props): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
+  const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
 
   const pageWidth = pages.length > 1 ? width * PAGE_WIDTH_RATIO : width - 2 * spacing.gutter;
@@ -35,7 +38,10 @@ export function OutfitPager({ pages, activeIndex, onIndexChange }: Props): React
   }
 
   return (
-    <View style={styles.pager} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={[styles.pager, { minHeight: MIN_HEIGHT * Math.max(fontScale, 1) }]}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <ScrollView
           ref={scrollViewRef}
@@ -75,7 +81,7 @@ export function OutfitPager({ pages, activeIndex, onIndexChange }: Props): React
 }
 
 const styles = StyleSheet.create({
-  pager: { flexGrow: 1, minHeight: 260, marginHorizontal: -spacing.gutter },
+  pager: { flexGrow: 1, marginHorizontal: -spacing.gutter },
   pages: { gap: PAGE_GAP, paddingHorizontal: spacing.gutter },
   page: { flex: 1 },
 });

@@ -39,7 +39,7 @@ export function SaveOutfitButton({ items, style }: Props): ReactElement | null {
   return (
     <IconButton
       icon={savedOutfit ? 'bookmark' : 'bookmark-outline'}
-      color="onGarmentTile"
+      fill="background"
       accessibilityLabel={savedOutfit ? 'Open saved outfit' : 'Save outfit'}
       onPress={() =>
         savedOutfit

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Category, Item } from '../../api/generated';
 import { rankAlternatives } from '../../domain/recommendation';
@@ -59,7 +60,7 @@ export function SuggestionPager({ suggestions, onWorn }: Props): ReactElement {
           />
         )}
         {!layer && !outfit.note && (
-          <AppText variant="caption" color="onGarmentTile" isCentered style={{ opacity: 0.7 }}>
+          <AppText variant="caption" color="onGarmentTile" isCentered style={styles.hint}>
             Tap a piece to swap or lock it
           </AppText>
         )}
@@ -103,3 +104,7 @@ export function SuggestionPager({ suggestions, onWorn }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { opacity: 0.75 },
+});

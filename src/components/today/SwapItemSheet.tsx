@@ -41,7 +41,7 @@ export function SwapItemSheet({
     <Sheet isVisible={isVisible} title={getItemName(item)} onClose={onClose}>
       <AppText variant="label" color="secondaryText">
         {alternatives.length > 0
-          ? 'Swap it. The best for today come first.'
+          ? 'Swap it for one of these'
           : `You have no other ${CATEGORY_LABELS[item.category].plural.toLowerCase()} to swap in.`}
       </AppText>
       {alternatives.length > 0 && (

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg,
   },
-  main: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  main: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

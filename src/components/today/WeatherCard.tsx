@@ -48,7 +48,9 @@ export function WeatherCard({ report }: Props): ReactElement {
             <WeatherMetric icon="weather-windy" value={wind} accessibilityLabel={`Wind ${wind}`} />
           </View>
         </View>
-        <WeatherIcon code={weather.code} isDay={weather.is_day} size={36} />
+        <View style={styles.icon}>
+          <WeatherIcon code={weather.code} isDay={weather.is_day} size={28} />
+        </View>
       </View>
       <HourlyStrip hours={weather.hourly_forecast} unit={unit} />
       <WeatherSource report={report} />
@@ -60,11 +62,12 @@ const useStyles = createStyles((colors) => ({
   card: {
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.sm + 2,
     borderRadius: radii.sheet,
-    backgroundColor: colors.accentTint,
+    backgroundColor: colors.surface,
   },
   current: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  icon: { padding: spacing.sm, borderRadius: radii.circle, backgroundColor: colors.accentTint },
   details: { flex: 1, gap: 2 },
   metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

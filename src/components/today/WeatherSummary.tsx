@@ -38,5 +38,5 @@ export function WeatherSummary({ weatherState }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { height: 128, borderRadius: radii.sheet },
+  skeleton: { height: 132, borderRadius: radii.sheet },
 });
