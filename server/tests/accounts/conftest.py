@@ -3,6 +3,7 @@ from dataclasses import dataclass
 
 import pytest
 
+from tests.accounts.populated_account import populate_account
 from wearcast.accounts.passwords import password_context
 
 PASSWORD = "correct horse"
@@ -56,3 +57,8 @@ def auth(client, adapters):
 async def account(create_user):
     """The signed-in user ana@example.com, whose password is `PASSWORD`."""
     return await create_user(email="ana@example.com", password_hash=PASSWORD_HASH)
+
+
+@pytest.fixture
+async def owner(client, create_user, upload_image):
+    return await populate_account(client, create_user, upload_image)

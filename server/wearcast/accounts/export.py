@@ -1,8 +1,9 @@
 """The ZIP archive of everything that a user has stored."""
 
 from collections.abc import Iterator, Mapping
-from io import BytesIO, UnsupportedOperation
+from io import RawIOBase
 from pathlib import Path
+from typing import Any
 from zipfile import ZIP_DEFLATED, ZipFile
 
 from pydantic_core import to_json
@@ -12,20 +13,24 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from wearcast.accounts.models import User
 from wearcast.accounts.profile import build_profile
 from wearcast.context import AppContext
+from wearcast.feed.export import select_feed_records
 from wearcast.media.models import MediaFile
 from wearcast.sync.service import begin_snapshot, select_all_records
 
 
-class ChunkBuffer(BytesIO):
+class ChunkBuffer(RawIOBase):
     """A stream that `ZipFile` cannot seek in, so that written bytes can be sent at once."""
 
-    def seek(self, offset: int, whence: int = 0) -> int:
-        raise UnsupportedOperation
+    def __init__(self) -> None:
+        self.content = bytearray()
+
+    def write(self, data: Any) -> int:
+        self.content += data
+        return len(data)
 
     def pop_chunk(self) -> bytes:
-        chunk = self.getvalue()
-        super().seek(0)
-        self.truncate()
+        chunk = bytes(self.content)
+        self.content.clear()
         return chunk
 
 
@@ -55,6 +60,7 @@ async def load_records(session: AsyncSession, context: AppContext, user: User) -
     return {
         "profile": {**profile_fields, "avatar_path": user.avatar_path},
         **dict(await select_all_records(session, user.id)),
+        **await select_feed_records(session, user.id),
     }
 
 

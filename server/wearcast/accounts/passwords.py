@@ -31,12 +31,15 @@ def normalize_password(password: str) -> str:
 
 
 async def hash_password(password: str) -> str:
-    return await run_cpu_bound(password_context.hash, normalize_password(password))
+    password_hash: str = await run_cpu_bound(password_context.hash, normalize_password(password))
+    return password_hash
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """Check `password`. It takes as long without a `password_hash`, which hides who has one."""
-    return await run_cpu_bound(password_context.verify, normalize_password(password), password_hash)
+    password = normalize_password(password)
+    is_correct: bool = await run_cpu_bound(password_context.verify, password, password_hash)
+    return is_correct
 
 
 async def authenticate_password(

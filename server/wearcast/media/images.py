@@ -19,7 +19,7 @@ FULL_SIZE_QUALITY = 85
 THUMBNAIL_QUALITIES = (72, 55, 40, 25, 10, 0)
 
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
-DECODING_ERRORS = (OSError, SyntaxError, ValueError, struct.error)
+DECODING_ERRORS = (OSError, IndexError, SyntaxError, ValueError, struct.error)
 # ImageOps.exif_transpose also rewrites the EXIF block, which raises for some corrupt tags.
 TRANSPOSITION_BY_ORIENTATION: dict[object, Image.Transpose] = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
