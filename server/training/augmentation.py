@@ -78,6 +78,18 @@ def flatten_garment(image: Pixels, alpha: Pixels, random: Generator) -> Pixels:
     return flattened
 
 
+def cut_slits(alpha: Pixels, random: Generator) -> Pixels:
+    """Open narrow gaps like those between sleeve and body, which pseudo-labels tend to fill."""
+    size = len(alpha)
+    gaps = np.zeros((size, size), np.uint8)
+    for side in (-1, 1):
+        centre = (size * (0.5 + side * random.uniform(0.1, 0.25)), size * random.uniform(0.5, 0.8))
+        axes = (size * random.uniform(0.01, 0.04), size * random.uniform(0.12, 0.4))
+        cv2.ellipse(gaps, (centre, axes, random.normal(0, 8)), 255, -1, cv2.LINE_AA)
+    slit: Pixels = alpha * (1 - gaps / np.float32(255))
+    return slit
+
+
 def cast_shadow(background: Pixels, alpha: Pixels, random: Generator) -> Pixels:
     size = len(background)
     # Shoes, hats and hanging clothes stand off the surface and cast long shadows.

@@ -49,8 +49,12 @@ def load_photos(dataset_directory: Path, split: Split | None = None) -> list[Pho
     return [photo for photo in photos if split in (None, photo.split)]
 
 
+def load_judgements(file_name: str) -> dict[str, str]:
+    """Return the model-labelled judgement of each `image_id` in `file_name`."""
+    with (JUDGEMENTS_DIRECTORY / file_name).open(newline="") as judgements_file:
+        return {row["image"]: row["label"] for row in csv.DictReader(judgements_file)}
+
+
 def load_acceptable_colors() -> dict[str, list[str]]:
-    """Return the model-labelled names that are acceptable as each photo's first colour."""
-    with (JUDGEMENTS_DIRECTORY / "colors.csv").open(newline="") as judgements_file:
-        rows = csv.DictReader(judgements_file)
-        return {row["image"]: row["acceptable_colors"].split() for row in rows}
+    """Return the names that are acceptable as each photo's first colour."""
+    return {image_id: label.split() for image_id, label in load_judgements("colors.csv").items()}

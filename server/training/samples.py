@@ -13,16 +13,16 @@ from training.backgrounds import (
     create_plain_background,
     create_scene_background,
     find_patch,
-    tile_patch,
 )
 from training.dataset import Photo
-from training.unknown_shapes import create_unknown_mask
+from training.unknown_shapes import create_unknown_mask, create_unknown_surface
 from wearcast.vision.builtin.labels import EMPTY_LABEL, LABELS, UNKNOWN_LABEL
 from wearcast.vision.builtin.network import PADDING_VALUE
 
 EMPTY_SHARE = 0.03
-UNKNOWN_SHARE = 0.04
-COMPOSITE_SHARE = 0.58
+UNKNOWN_SHARE = 0.05
+COMPOSITE_SHARE = 0.55
+SLIT_SHARE = 0.12
 ROTATED_SHARE = 0.12
 IGNORED_ORIENTATION = -100
 
@@ -91,17 +91,20 @@ class SampleGenerator:
             return self.create_empty_sample()
         if choice < EMPTY_SHARE + UNKNOWN_SHARE:
             mask = create_unknown_mask(self.random)
-            fabric = tile_patch(self.fabrics, len(mask), self.random)
+            fabric = create_unknown_surface(self.fabrics, mask, self.random)
             return self.create_object_sample(fabric, mask, UNKNOWN_LABEL)
         photo = self.photos[self.random.choice(len(self.photos), p=self.probabilities)]
         return self.create_object_sample(*self.load_photo(photo), photo.label)
 
     def create_empty_sample(self) -> Sample:
         image, _ = self.create_background()
-        matrix = augmentation.sample_view_matrix(
-            (384, 288), None, self.random.integers(2), self.size, self.random
-        )
-        image = self.pad_frame(augmentation.vary_lighting(image, self.random), (384, 288), matrix)
+        image = augmentation.vary_lighting(image, self.random).astype(np.float32)
+        if self.random.random() < 0.7:
+            shape = (384, self.random.integers(200, 385))
+            matrix = augmentation.sample_view_matrix(
+                shape, None, int(self.random.integers(2)), self.size, self.random
+            )
+            image = self.pad_frame(image, shape, matrix)
         mask = np.zeros((self.size, self.size), np.float32)
         return Sample(image, mask, True, LABELS.index(EMPTY_LABEL), IGNORED_ORIENTATION)
 
@@ -117,6 +120,8 @@ class SampleGenerator:
         elif is_composite:
             # Erosion keeps the original background from outlining the pasted garment.
             alpha = augmentation.warp_pixels(cv2.erode(mask, np.ones((3, 3))), matrix, size) / 255
+            if random.random() < SLIT_SHARE:
+                alpha = augmentation.cut_slits(alpha, random)
             image = self.composite_object(image, alpha[..., None])
         else:
             alpha = augmentation.warp_pixels(mask, matrix, size) / 255

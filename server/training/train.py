@@ -109,6 +109,7 @@ def main() -> None:
     parser.add_argument("mask_directory", type=Path)
     parser.add_argument("output_checkpoint", type=Path)
     parser.add_argument("--initial-checkpoint", type=Path)
+    parser.add_argument("--include-validation", action="store_true")
     parser.add_argument("--size", type=int, required=True)
     parser.add_argument("--step-count", type=int, required=True)
     parser.add_argument("--time-limit", type=float, default=float("inf"), help="in seconds")
@@ -126,6 +127,8 @@ def main() -> None:
     if arguments.initial_checkpoint:
         network.load_state_dict(torch.load(arguments.initial_checkpoint))
     photos = load_photos(arguments.dataset_directory, "train")
+    if arguments.include_validation:
+        photos += load_photos(arguments.dataset_directory, "validation")
     generator = SampleGenerator(photos, arguments.mask_directory, arguments.size, seed)
     train_network(network, generator, arguments)
     if distributed.get_rank() == 0:

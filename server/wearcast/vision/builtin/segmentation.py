@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
-from PIL import Image
+from PIL import Image, ImageStat
 
 from wearcast.vision.builtin.components import select_holes, select_large_components
 from wearcast.vision.builtin.labels import EMPTY_LABEL, LABELS
@@ -13,6 +13,8 @@ OVERVIEW_SIZE = 128
 CROP_SIZE = 128
 WORKING_LONG_EDGE = 384
 CROP_MARGIN = 0.08
+# Below this standard deviation the photo is blank, as from a covered lens.
+MIN_PIXEL_DEVIATION = 2
 MIN_GARMENT_AREA_SHARE = 0.01
 MAX_EMPTY_PROBABILITY = 0.5
 # A pair's second shoe is kept; specks and neighbouring clutter are not.
@@ -70,6 +72,8 @@ def clean_mask(mask: FloatArray) -> FloatArray:
 def segment_garment(network: Network, image: Image.Image) -> Segmentation | None:
     """Return None when `image` shows no item."""
     overview = reduce_image(image, (0, 0, *image.size))
+    if max(ImageStat.Stat(overview).stddev) < MIN_PIXEL_DEVIATION:
+        return None
     overview_prediction = network.predict(overview, OVERVIEW_SIZE)
     is_garment = select_large_components(overview_prediction.mask > 0.3, MIN_COMPONENT_SHARE)
     if is_garment.mean() < MIN_GARMENT_AREA_SHARE:
