@@ -57,7 +57,7 @@ export function ClosetScreen({ navigation }: TabScreenProps<'Closet'>): ReactEle
           <SyncIndicator />
           {hasItems && (
             <IconButton
-              icon="checkbox-multiple-marked-circle-outline"
+              icon="checkbox-marked-circle-outline"
               accessibilityLabel="Select items"
               onPress={() => selectItems([])}
             />

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import type { Item } from '../../api/generated';
 import { useOutfits } from '../../stores/closetHooks';
 import { spacing } from '../../styles/metrics';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Section } from '../common/Section';
+import { OutfitCard } from '../outfit/OutfitCard';
 
 type Props = { item: Item };
 
@@ -42,9 +42,11 @@ export function ItemOutfits({ item }: Props): ReactElement {
           style={styles.carousel}
           contentContainerStyle={styles.cards}
           renderItem={({ item: outfit }) => (
-            <View style={styles.card}>
-              <AppText>{outfit.name}</AppText>
-            </View>
+            <OutfitCard
+              outfit={outfit}
+              onPress={() => navigation.navigate('OutfitDetail', { outfitId: outfit.id })}
+              style={styles.card}
+            />
           )}
         />
       )}
