@@ -7,6 +7,7 @@ from uuid import uuid4
 from fastapi import APIRouter, Depends, Request
 from sqlalchemy import delete, select
 
+from dev.server.fake_fitting import FittingMode
 from dev.server.fake_tagger import TaggerMode
 from dev.server.fake_weather import build_record
 from dev.server.seed import LOGINS
@@ -53,6 +54,11 @@ class ReceivedMail(ResponseSchema):
 
 class TaggerSwitch(RequestSchema):
     mode: TaggerMode
+
+
+class FittingSwitch(RequestSchema):
+    mode: FittingMode
+    delay_seconds: float = 0
 
 
 class AccountReference(RequestSchema):
@@ -106,6 +112,12 @@ async def set_weather(body: dict[str, Any], stand_ins: CurrentStandIns, context:
 @router.put("/tagger", status_code=204)
 async def set_tagger_mode(body: TaggerSwitch, stand_ins: CurrentStandIns) -> None:
     stand_ins.tagger.mode = body.mode
+
+
+@router.put("/fitting", status_code=204)
+async def set_fitting_mode(body: FittingSwitch, stand_ins: CurrentStandIns) -> None:
+    stand_ins.fitting_generator.mode = body.mode
+    stand_ins.fitting_generator.delay_seconds = body.delay_seconds
 
 
 @router.post("/sessions/expire", status_code=204)

@@ -2,6 +2,7 @@ from pathlib import Path
 
 from pydantic import HttpUrl, SecretStr
 
+from dev.server.fake_fitting import FittingMode
 from dev.server.fake_tagger import TaggerMode
 from server.tests.databases import get_database_name
 from wearcast.settings import EnvironmentSettings, Settings
@@ -17,6 +18,7 @@ class DevSettings(EnvironmentSettings):
     smtp_url: str | None = None
     weather_api_url: str | None = None
     dev_tagger: TaggerMode = TaggerMode.BUILTIN
+    dev_fitting: FittingMode = FittingMode.SUCCEED
     # Photos to seed the demo closet with, in place of the drawings.
     dev_photo_directory: Path | None = None
     # Whether dev.server.testing seeds the demo data.

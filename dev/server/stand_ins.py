@@ -1,12 +1,14 @@
 from dataclasses import replace
 
+from dev.server.fake_fitting import DELAY_SECONDS, FakeFittingGenerator
 from dev.server.fake_mailer import FakeMailer
 from dev.server.fake_tagger import FakeTagger
 from dev.server.fake_weather import FakeWeatherProvider, build_record
 from dev.server.settings import DevSettings
 from wearcast.accounts.smtp import SmtpMailer
 from wearcast.adapters import Adapters
-from wearcast.settings import MailSettings, VisionSettings, WeatherSettings
+from wearcast.fittings.image_edits import create_fitting_generator
+from wearcast.settings import FittingSettings, MailSettings, VisionSettings, WeatherSettings
 from wearcast.vision.builtin_adapter import BuiltinVision
 from wearcast.vision.chat_completions import select_tagger
 from wearcast.weather.open_meteo import OpenMeteoProvider
@@ -19,11 +21,14 @@ class StandIns:
         self.mailer = FakeMailer()
         self.weather_provider = FakeWeatherProvider()
         self.tagger = FakeTagger(self.builtin_vision, settings.dev_tagger)
+        self.fitting_generator = FakeFittingGenerator(settings.dev_fitting)
 
     def reset_switches(self) -> None:
         self.weather_provider.record = build_record({})
         self.weather_provider.is_failing = False
         self.tagger.mode = self.settings.dev_tagger
+        self.fitting_generator.mode = self.settings.dev_fitting
+        self.fitting_generator.delay_seconds = DELAY_SECONDS
 
     def create_adapters(self) -> Adapters:
         """Return the stand-ins only. The built-in model is real in every environment."""
@@ -32,6 +37,7 @@ class StandIns:
             weather_provider=self.weather_provider,
             tagger=self.tagger,
             cutout_generator=self.builtin_vision,
+            fitting_generator=self.fitting_generator,
         )
 
     def create_configured_adapters(self) -> Adapters:
@@ -45,4 +51,5 @@ class StandIns:
                 else self.weather_provider
             ),
             tagger=select_tagger(VisionSettings(), self.tagger),
+            fitting_generator=create_fitting_generator(FittingSettings()) or self.fitting_generator,
         )

@@ -11,7 +11,13 @@ from sqlalchemy import delete
 from tests.closet_client import ClosetClient
 from tests.databases import create_database, drop_database, migrate_database, replace_database_name
 from tests.images import build_jpeg
-from tests.stubs import StubCutoutGenerator, StubMailer, StubTagger, StubWeatherProvider
+from tests.stubs import (
+    StubCutoutGenerator,
+    StubFittingGenerator,
+    StubMailer,
+    StubTagger,
+    StubWeatherProvider,
+)
 from wearcast.accounts.models import MagicLink, User
 from wearcast.accounts.sessions import start_session
 from wearcast.adapters import Adapters
@@ -77,6 +83,7 @@ def adapters():
         weather_provider=StubWeatherProvider(),
         tagger=StubTagger(),
         cutout_generator=StubCutoutGenerator(),
+        fitting_generator=StubFittingGenerator(),
     )
 
 
@@ -85,6 +92,7 @@ async def context(settings, adapters):
     """The application's context, on a database that is emptied after the test."""
     context = create_context(settings, adapters)
     yield context
+    await context.fitting_pool.cancel_tasks()
     async with context.session_factory.begin() as session:
         # The rows of all other tables cascade from these.
         for model in (User, MediaFile, MagicLink, RateLimitCounter):

@@ -1,5 +1,8 @@
 """Adapters that return the `result` that a test sets, or raise it if it is an exception."""
 
+import asyncio
+
+from tests.images import build_jpeg
 from wearcast.vision.schemas import TagSuggestion
 from wearcast.weather.schemas import Weather
 
@@ -62,6 +65,20 @@ class StubTagger(Stub):
 
     async def suggest_tags(self, photo):
         return self.record_call(photo)
+
+
+class StubFittingGenerator(Stub):
+    """`is_released.clear()` holds every call until `is_released.set()`."""
+
+    def __init__(self):
+        super().__init__(build_jpeg((30, 40), "red"))
+        self.is_released = asyncio.Event()
+        self.is_released.set()
+
+    async def generate_fitting(self, body_photo, garments):
+        result = self.record_call(body_photo, garments)
+        await self.is_released.wait()
+        return result
 
 
 class StubCutoutGenerator(Stub):

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from wearcast.accounts.mail import Mailer
+from wearcast.fittings.generator import FittingGenerator
 from wearcast.vision.interfaces import CutoutGenerator, Tagger
 from wearcast.weather.provider import WeatherProvider
 
@@ -13,3 +14,4 @@ class Adapters:
     weather_provider: WeatherProvider
     tagger: Tagger
     cutout_generator: CutoutGenerator
+    fitting_generator: FittingGenerator | None = None

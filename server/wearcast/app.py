@@ -16,6 +16,8 @@ from wearcast.error_handlers import register_error_handlers
 from wearcast.errors import ErrorResponse
 from wearcast.feed.moderation_router import router as moderation_router
 from wearcast.feed.router import router as feed_router
+from wearcast.fittings.events_router import router as events_router
+from wearcast.fittings.router import router as fittings_router
 from wearcast.health import router as health_router
 from wearcast.items.router import router as items_router
 from wearcast.jobs import run_scheduler
@@ -46,6 +48,8 @@ ROUTERS = [
     wear_logs_router,
     planned_outfits_router,
     sync_router,
+    fittings_router,
+    events_router,
     feed_router,
     moderation_router,
 ]
@@ -59,6 +63,8 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with AsyncExitStack() as stack:
         stack.push_async_callback(context.engine.dispose)
         await stack.enter_async_context(run_scheduler(context))
+        await stack.enter_async_context(context.event_broker.run_listener())
+        stack.push_async_callback(context.fitting_pool.cancel_tasks)
         yield
 
 

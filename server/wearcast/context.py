@@ -10,6 +10,8 @@ from starlette.requests import HTTPConnection
 
 from wearcast.adapters import Adapters
 from wearcast.database import create_database_engine
+from wearcast.fittings.events import EventBroker
+from wearcast.fittings.task_pool import TaskPool
 from wearcast.media.signing import MediaSigner
 from wearcast.media.storage import MediaStorage
 from wearcast.settings import Settings
@@ -25,6 +27,8 @@ class AppContext:
     media_storage: MediaStorage
     media_signer: MediaSigner
     weather_cache: WeatherCache
+    event_broker: EventBroker
+    fitting_pool: TaskPool
 
 
 def create_context(settings: Settings, adapters: Adapters) -> AppContext:
@@ -37,6 +41,8 @@ def create_context(settings: Settings, adapters: Adapters) -> AppContext:
         media_storage=MediaStorage(settings.media_directory),
         media_signer=MediaSigner(settings.secret_key.get_secret_value()),
         weather_cache=WeatherCache(adapters.weather_provider),
+        event_broker=EventBroker(settings.database_url),
+        fitting_pool=TaskPool(settings.fitting_max_concurrency),
     )
 
 

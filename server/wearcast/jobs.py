@@ -9,6 +9,7 @@ from sqlalchemy import delete, func, select
 from wearcast.accounts.models import MagicLink, UserSession
 from wearcast.clock import get_current_time
 from wearcast.context import AppContext
+from wearcast.fittings.transitions import fail_overdue_fittings
 from wearcast.media.cleanup import remove_unused_media
 from wearcast.rate_limits import RateLimitCounter
 
@@ -27,6 +28,7 @@ async def delete_expired_rows(context: AppContext) -> None:
 CRON_MINUTE_BY_JOB: dict[Job, str] = {
     delete_expired_rows: "*/15",
     remove_unused_media: "20",
+    fail_overdue_fittings: "*",
 }
 
 

@@ -3,14 +3,15 @@
 from wearcast.accounts.smtp import SmtpMailer
 from wearcast.adapters import Adapters
 from wearcast.app import create_app
+from wearcast.fittings.image_edits import create_fitting_generator
 from wearcast.logs import configure_logging
-from wearcast.settings import ProductionSettings
+from wearcast.settings import load_production_settings
 from wearcast.vision.builtin_adapter import BuiltinVision
 from wearcast.vision.chat_completions import select_tagger
 from wearcast.weather.open_meteo import OpenMeteoProvider
 
 configure_logging()
-settings = ProductionSettings()
+settings = load_production_settings()
 builtin_vision = BuiltinVision()
 
 app = create_app(
@@ -20,5 +21,6 @@ app = create_app(
         weather_provider=OpenMeteoProvider(settings),
         tagger=select_tagger(settings, builtin_vision),
         cutout_generator=builtin_vision,
+        fitting_generator=create_fitting_generator(settings),
     ),
 )

@@ -1,10 +1,28 @@
 """Configuration, read from environment variables of the same names in upper case."""
 
+import sys
 from pathlib import Path
 from typing import Annotated, Self
 
-from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, model_validator
+from pydantic import (
+    AfterValidator,
+    AnyUrl,
+    Field,
+    HttpUrl,
+    SecretStr,
+    UrlConstraints,
+    ValidationError,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_KEY_LENGTH = 32
+
+
+def check_key_length(key: SecretStr) -> SecretStr:
+    if len(key) < MIN_SECRET_KEY_LENGTH:
+        raise ValueError(f"the key needs at least {MIN_SECRET_KEY_LENGTH} characters")
+    return key
 
 
 class EnvironmentSettings(BaseSettings):
@@ -21,10 +39,12 @@ class DatabaseSettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     """The settings of the application. Each external service has its own class."""
 
-    secret_key: Annotated[SecretStr, Field(min_length=32)]
+    secret_key: Annotated[SecretStr, AfterValidator(check_key_length)]
     public_url: HttpUrl
     media_directory: Path
     database_pool_size: Annotated[int, Field(ge=1)] = 10
+    # The number of calls that one process makes to the image model at a time.
+    fitting_max_concurrency: Annotated[int, Field(ge=1)] = 2
 
 
 class MailSettings(EnvironmentSettings):
@@ -54,5 +74,25 @@ class VisionSettings(EnvironmentSettings):
         return self
 
 
-class ProductionSettings(Settings, MailSettings, WeatherSettings, VisionSettings):
+class FittingSettings(EnvironmentSettings):
+    """Without `fitting_model_url`, the API reports that fittings are unavailable."""
+
+    fitting_model_url: HttpUrl | None = None
+    fitting_model_name: str | None = None
+    fitting_model_api_key: SecretStr | None = None
+
+
+class ProductionSettings(Settings, MailSettings, WeatherSettings, VisionSettings, FittingSettings):
     """All settings in one class, so that start-up reports every missing one at once."""
+
+
+def load_production_settings() -> ProductionSettings:
+    """Return the settings, or exit with one line for each variable that is missing or invalid."""
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        lines = [
+            f"{str(entry['loc'][0]).upper()}: {entry['msg']}" if entry["loc"] else entry["msg"]
+            for entry in error.errors()
+        ]
+        sys.exit("\n  ".join(["The environment variables are incomplete or invalid:", *lines]))

@@ -9,6 +9,7 @@ from wearcast.accounts.models import User
 from wearcast.accounts.schemas import Profile, ProfileUpdate
 from wearcast.accounts.sessions import lock_user
 from wearcast.context import AppContext
+from wearcast.fittings.service import detach_body_photos
 from wearcast.media.cleanup import discard_media
 from wearcast.media.models import MediaPurpose
 from wearcast.media.schemas import MediaSize
@@ -34,7 +35,10 @@ async def apply_profile_update(
     user_id: UUID,
     update: ProfileUpdate,
 ) -> User:
-    """Change the given fields. A replaced or cleared photo is removed at once."""
+    """Change the given fields. A replaced or cleared photo is removed at once.
+
+    A fitting keeps the body photo that it used until the user clears `body_photo_path`.
+    """
     changes = update.model_dump()
     for field, purpose in PURPOSE_BY_MEDIA_FIELD.items():
         await require_owned_media(session, user_id, purpose, [changes.get(field)])
@@ -43,6 +47,8 @@ async def apply_profile_update(
     previous_paths = {user.avatar_path, user.body_photo_path}
     for field, value in changes.items():
         setattr(user, field, value)
+    if "body_photo_path" in changes and user.body_photo_path is None:
+        previous_paths |= await detach_body_photos(session, user_id)
     for path in previous_paths - {user.avatar_path, user.body_photo_path}:
         if path is not None:
             await discard_media(session, context, background_tasks, path)
