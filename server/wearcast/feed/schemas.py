@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from wearcast.feed.enums import PostStatus, ReportReason
 from wearcast.items.schemas import StyleTags
@@ -13,9 +13,18 @@ Caption = Annotated[Text, Field(max_length=300)]
 
 
 class PostCreate(RequestSchema):
-    image_path: MediaPath
+    """A post of either an upload with the purpose `post` or the result of a fitting."""
+
+    image_path: MediaPath | None = None
+    fitting_id: UUID | None = None
     caption: Caption
     style_tags: StyleTags
+
+    @model_validator(mode="after")
+    def require_one_source(self) -> Self:
+        if (self.image_path is None) == (self.fitting_id is None):
+            raise ValueError("exactly one of image_path and fitting_id is required")
+        return self
 
 
 class PostContent(ResponseSchema):

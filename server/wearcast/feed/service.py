@@ -3,18 +3,19 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wearcast.clock import get_current_time
 from wearcast.database import release_connection
-from wearcast.errors import ErrorCode, InvalidFieldError
+from wearcast.errors import ErrorCode, InvalidFieldError, NotFoundError
 from wearcast.feed.enums import PostStatus, ReportReason
 from wearcast.feed.locks import lock_post
 from wearcast.feed.models import Block, Like, PostRecord, PostStyleTag, Report, SavedPost
 from wearcast.feed.queries import IS_VIEWABLE
 from wearcast.feed.schemas import PostCreate
+from wearcast.fittings.models import FittingRecord
 from wearcast.media.images import EncodedImage
 from wearcast.media.models import MediaPurpose
 from wearcast.media.schemas import MediaSize
@@ -27,8 +28,18 @@ REPORT_THRESHOLD = 5
 
 
 async def resolve_source_path(session: AsyncSession, author_id: UUID, body: PostCreate) -> str:
-    await require_owned_media(session, author_id, MediaPurpose.POST, [body.image_path])
-    return body.image_path
+    """Return the path of the image to publish. The purpose check excludes the body photo."""
+    if body.image_path is not None:
+        await require_owned_media(session, author_id, MediaPurpose.POST, [body.image_path])
+        return body.image_path
+    result_path = await session.scalar(
+        select(FittingRecord.result_path).where(
+            FittingRecord.id == body.fitting_id, FittingRecord.owner_id == author_id
+        )
+    )
+    if result_path is None:
+        raise NotFoundError("The result of fitting_id", body.fitting_id)
+    return result_path
 
 
 async def create_post(
