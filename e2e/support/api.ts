@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import logins from '../../dev/demo/logins.json';
 import type { ItemCreate, MediaPurpose, Profile } from '../../src/api/generated';
 import { API_URL } from './environment';
 import { renderPhoto } from './photos';
@@ -35,8 +36,8 @@ export function createAccount(options: AccountOptions = {}): Promise<Account> {
 }
 
 /** Signs in to an account of the demo data, which the server has when DEV_SEED=1. */
-export async function getDemoAccount(email = 'demo@example.com'): Promise<Account> {
-  const credentials = { email, password: 'wearcast-dev' };
+export async function getDemoAccount(email = logins.emails.demo): Promise<Account> {
+  const credentials = { email, password: logins.password };
   return { ...credentials, ...(await callApi('POST', '/auth/sign-in', { body: credentials })) };
 }
 
@@ -105,4 +106,10 @@ export async function createOutfit(
   };
   await callApi('PUT', `/outfits/${id}`, { account, body });
   return id;
+}
+
+/** Returns the code and link token of the newest mail to `email`. */
+export async function readLatestMail(email: string): Promise<{ code: string; token: string }> {
+  const mails = await callApi('GET', `/dev/mails?email=${encodeURIComponent(email)}`);
+  return mails[mails.length - 1];
 }

@@ -6,12 +6,15 @@ import { AddItemScreen } from '../screens/AddItemScreen';
 import { CalendarScreen } from '../screens/CalendarScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { CitySearchScreen } from '../screens/CitySearchScreen';
+import { CreatePostScreen } from '../screens/CreatePostScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
 import { EditItemScreen } from '../screens/EditItemScreen';
 import { EditNameScreen } from '../screens/EditNameScreen';
 import { ImportReviewScreen } from '../screens/ImportReviewScreen';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
+import { ModerationScreen } from '../screens/ModerationScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { PostDetailScreen } from '../screens/PostDetailScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -38,12 +41,15 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
           <Stack.Screen name="Calendar" component={CalendarScreen} />
+          <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+          <Stack.Screen name="Moderation" component={ModerationScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           <Stack.Group screenOptions={{ presentation: 'modal' }}>
             <Stack.Screen name="AddItem" component={AddItemScreen} />
             <Stack.Screen name="EditItem" component={EditItemScreen} />
+            <Stack.Screen name="CreatePost" component={CreatePostScreen} />
             <Stack.Screen name="EditName" component={EditNameScreen} />
             <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           </Stack.Group>

@@ -7,7 +7,7 @@ export type TabParams = {
   Closet: undefined;
   Outfits: undefined;
   Fitting: { itemIds: string[]; outfitId?: string } | undefined;
-  Feed: undefined;
+  Feed: { styleTag?: string } | undefined;
 };
 
 export type StackParams = {

@@ -7,6 +7,7 @@ import { ListRow } from '../components/common/ListRow';
 import { NavigationHeader } from '../components/common/NavigationHeader';
 import { Screen } from '../components/common/Screen';
 import { ScreenContent } from '../components/common/ScreenContent';
+import { BlockedPeopleRow } from '../components/settings/BlockedPeopleRow';
 import { ExportRow } from '../components/settings/ExportRow';
 import { IdentitySettings } from '../components/settings/IdentitySettings';
 import { PreferenceSettings } from '../components/settings/PreferenceSettings';
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         <ReminderSettings />
         <IdentitySettings />
         <ListGroup>
+          <BlockedPeopleRow />
           <ExportRow />
           <ListRow
             icon="information-outline"

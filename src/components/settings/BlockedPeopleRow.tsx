@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import { useBlockedCount, useClearBlocks } from '../../queries/blocks';
+import { useServices } from '../../services/ServicesContext';
+import { showToast } from '../../stores/toastStore';
+import { ListRow } from '../common/ListRow';
+
+export function BlockedPeopleRow(): ReactElement {
+  const { dialogs } = useServices();
+  const blockedCount = useBlockedCount();
+  const clearBlocks = useClearBlocks();
+
+  async function confirmClearing(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Show everyone’s posts again?',
+      confirmLabel: 'Show all',
+    });
+    if (isConfirmed) {
+      clearBlocks.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error)) });
+    }
+  }
+
+  return (
+    <ListRow
+      icon="eye-off-outline"
+      label="Hidden people"
+      value={blockedCount === 0 ? 'None' : blockedCount?.toString()}
+      onPress={blockedCount === 0 ? undefined : confirmClearing}
+    />
+  );
+}
