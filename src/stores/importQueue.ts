@@ -4,6 +4,7 @@ import {
   canRetryDraft,
   createDraft,
   isDraftPending,
+  isDraftReady,
   type ItemDraft,
   toItemFields,
 } from '../domain/itemDraft';
@@ -114,7 +115,8 @@ export async function startImportQueue(
     setOnline(isOnline) {
       worker.setOnline(isOnline);
       if (isOnline && !wasOnline) {
-        store.getState().drafts.forEach((draft) => retryDraft(draft.id));
+        const unfinishedDrafts = store.getState().drafts.filter((draft) => !isDraftReady(draft));
+        unfinishedDrafts.forEach((draft) => retryDraft(draft.id));
       }
       wasOnline = isOnline;
     },
