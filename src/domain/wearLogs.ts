@@ -1,4 +1,5 @@
-import type { WearLog } from '../api/generated';
+import type { Outfit, WearLog } from '../api/generated';
+import type { LocalDate } from './dates';
 
 /** Compares two lists of distinct IDs, in any order. */
 export function haveSameItems(first: readonly string[], second: readonly string[]): boolean {
@@ -16,4 +17,12 @@ export function findDuplicateWearLog(
       ((log.outfit_id !== null && log.outfit_id === wear.outfit_id) ||
         haveSameItems(log.item_ids, wear.item_ids)),
   );
+}
+
+/** Returns the date of each wear of `outfit`, or of exactly its items, oldest first. */
+export function listOutfitWearDates(wearLogs: readonly WearLog[], outfit: Outfit): LocalDate[] {
+  return wearLogs
+    .filter((log) => log.outfit_id === outfit.id || haveSameItems(log.item_ids, outfit.item_ids))
+    .map((log) => log.worn_on)
+    .sort();
 }

@@ -15,9 +15,12 @@ import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { ModerationScreen } from '../screens/ModerationScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PostDetailScreen } from '../screens/PostDetailScreen';
+import { OutfitBuilderScreen } from '../screens/OutfitBuilderScreen';
+import { OutfitDetailScreen } from '../screens/OutfitDetailScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { StatsScreen } from '../screens/StatsScreen';
 import { useProfile, useSessionStore } from '../stores/sessionStore';
 import { TabNavigator } from './TabNavigator';
 import type { StackParams } from './types';
@@ -43,6 +46,8 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="Calendar" component={CalendarScreen} />
           <Stack.Screen name="PostDetail" component={PostDetailScreen} />
           <Stack.Screen name="Moderation" component={ModerationScreen} />
+          <Stack.Screen name="Stats" component={StatsScreen} />
+          <Stack.Screen name="OutfitDetail" component={OutfitDetailScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
@@ -52,6 +57,10 @@ export function SignedInNavigator(): ReactElement {
             <Stack.Screen name="CreatePost" component={CreatePostScreen} />
             <Stack.Screen name="EditName" component={EditNameScreen} />
             <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          </Stack.Group>
+          {/* Full screen, so that a downward drag on a canvas cannot dismiss it on iOS. */}
+          <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+            <Stack.Screen name="OutfitBuilder" component={OutfitBuilderScreen} />
           </Stack.Group>
         </>
       )}

@@ -26,7 +26,7 @@ export type StackParams = {
   Stats: undefined;
 
   OutfitDetail: { outfitId: string };
-  OutfitBuilder: { outfitId: string } | { itemIds: string[] } | undefined;
+  OutfitBuilder: { outfitId?: string; itemIds?: string[] } | undefined;
   Calendar: { date: string } | undefined;
 
   FittingResult: { fittingId: string };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Item, ItemPlacement } from '../../api/generated';
-import { getItemName } from '../../domain/itemNames';
+import { getItemName } from '../../domain/itemText';
 import { ItemImage } from '../closet/ItemImage';
 import { COLLAGE_ACTIONS, type CollageAction } from './collageTools';
 import type { CanvasSize } from './useCollageGesture';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Outfit } from '../../api/generated';
-import { suggestOutfitName } from '../../domain/itemNames';
+import { suggestOutfitName } from '../../domain/outfitName';
 import { formatCount } from '../../domain/text';
 import { useItemList } from '../../hooks/useItemList';
 import { spacing } from '../../styles/metrics';

@@ -1,0 +1,34 @@
+import { type ReactElement, useState } from 'react';
+
+import { NavigationHeader } from '../components/common/NavigationHeader';
+import { Screen } from '../components/common/Screen';
+import { OutfitDetail } from '../components/outfit/OutfitDetail';
+import { MissingRecordState } from '../components/sync/MissingRecordState';
+import type { StackScreenProps } from '../navigation/types';
+import { useOutfit } from '../stores/closetHooks';
+
+export function OutfitDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'OutfitDetail'>): ReactElement {
+  const outfit = useOutfit(route.params.outfitId);
+  const [isClosing, setIsClosing] = useState(false);
+
+  function closeScreen(): void {
+    setIsClosing(true);
+    navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      {outfit ? (
+        <OutfitDetail outfit={outfit} onDeleted={closeScreen} />
+      ) : (
+        <>
+          <NavigationHeader />
+          {!isClosing && <MissingRecordState noun="outfit" />}
+        </>
+      )}
+    </Screen>
+  );
+}
