@@ -11,7 +11,10 @@ from wearcast.clock import get_current_time
 from wearcast.context import AppContext
 from wearcast.fittings.transitions import fail_overdue_fittings
 from wearcast.media.cleanup import remove_unused_media
+from wearcast.memory import release_free_memory
 from wearcast.rate_limits import RateLimitCounter
+
+MEMORY_RELEASE_INTERVAL_SECONDS = 5
 
 Job = Callable[[AppContext], Awaitable[None]]
 
@@ -46,6 +49,8 @@ async def run_scheduler(context: AppContext) -> AsyncIterator[AsyncIOScheduler]:
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for job, minute in CRON_MINUTE_BY_JOB.items():
         scheduler.add_job(run_exclusively, "cron", [job, context], name=job.__name__, minute=minute)
+    # Each process has its own heap, so this job takes no lock.
+    scheduler.add_job(release_free_memory, "interval", seconds=MEMORY_RELEASE_INTERVAL_SECONDS)
     scheduler.start()
     try:
         yield scheduler

@@ -5,12 +5,14 @@ from wearcast.adapters import Adapters
 from wearcast.app import create_app
 from wearcast.fittings.image_edits import create_fitting_generator
 from wearcast.logs import configure_logging
+from wearcast.memory import use_single_arena
 from wearcast.settings import load_production_settings
 from wearcast.vision.builtin_adapter import BuiltinVision
 from wearcast.vision.chat_completions import select_tagger
 from wearcast.weather.open_meteo import OpenMeteoProvider
 
 configure_logging()
+use_single_arena()
 settings = load_production_settings()
 builtin_vision = BuiltinVision()
 

@@ -60,5 +60,5 @@ async def account(create_user):
 
 
 @pytest.fixture
-async def owner(client, create_user, upload_image):
-    return await populate_account(client, create_user, upload_image)
+async def owner(client, context, create_user, upload_image):
+    return await populate_account(client, context, create_user, upload_image)

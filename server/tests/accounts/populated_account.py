@@ -19,13 +19,14 @@ class PopulatedAccount:
     outfit_id: str
     wear_log_id: str
     planned_outfit_id: str
+    fitting_id: str
     visible_post_id: str
     hidden_post_id: str
     # A post of another user, which this account has liked, saved, reported and blocked.
     foreign_post_id: str
 
 
-async def populate_account(client, create_user, upload_image):
+async def populate_account(client, context, create_user, upload_image):
     user = await create_user(display_name="Private name", city_name="Private city")
     photos = {
         "avatar_path": await upload_image(user, "avatar"),
@@ -38,6 +39,9 @@ async def populate_account(client, create_user, upload_image):
     item_ids = await closet.create_items("top", "bottom")
     outfit_id = await closet.create_outfit(item_ids)
     await closet.delete_record("items", await closet.create_item())
+
+    fitting = await closet.request("POST", "/ai/fitting", {"outfit_id": outfit_id})
+    await context.fitting_pool.wait_for_tasks()
 
     feed = FeedClient(client, user, upload_image)
     moderator = FeedClient(client, await create_user(is_moderator=True), upload_image)
@@ -60,6 +64,7 @@ async def populate_account(client, create_user, upload_image):
         outfit_id=outfit_id,
         wear_log_id=await closet.create_wear_log(item_ids, outfit_id=outfit_id),
         planned_outfit_id=await closet.create_planned_outfit(item_ids, outfit_id=outfit_id),
+        fitting_id=fitting.json()["id"],
         visible_post_id=await feed.create_post(style_tags=["casual"]),
         hidden_post_id=hidden_post_id,
         foreign_post_id=foreign_post_id,

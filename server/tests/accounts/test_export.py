@@ -14,6 +14,7 @@ async def test_export_has_every_kind_of_record(client, owner):
         "outfits.json": 1,
         "wear_logs.json": 1,
         "planned_outfits.json": 1,
+        "fittings.json": 1,
         "posts.json": 2,
         "likes.json": 1,
         "saved_posts.json": 1,

@@ -52,7 +52,8 @@ def build_rename(owner):
     return {"name": "Renamed", "updated_at": CREATED_AT.replace("2020", "2021")}
 
 
-# The owner's post in these cases is a hidden one, which only its author may read.
+# The owner's post in these cases is a hidden one: others may not read, like or save it, but may
+# still withdraw a reaction, report it and block its author.
 CASES = {
     "sign_out": Case(204),
     "get_profile": Case(200),
@@ -86,6 +87,10 @@ CASES = {
         {"planned_outfit_id": generate_id()},
     ),
     "delete_planned_outfit": Case(404),
+    "create_fitting": Case(404, lambda owner: {"outfit_id": owner.outfit_id}),
+    "list_fittings": Case(200),
+    "get_fitting": Case(404),
+    "delete_fitting": Case(404),
     "list_posts": Case(200),
     "list_own_posts": Case(200),
     "list_saved_posts": Case(200),
@@ -119,6 +124,14 @@ def read_body(response):
     return str(read_archive(response.content)) if is_archive else response.text
 
 
+@pytest.fixture
+async def other_user(client, user, upload_image):
+    """Has a body photo, so that a fitting request reaches the ownership check."""
+    body = {"body_photo_path": await upload_image(user, "body")}
+    await client.patch("/profile", json=body, headers=user.headers)
+    return user
+
+
 def test_every_private_route_has_case():
     assert sorted(CASES) == PRIVATE_OPERATIONS
 
@@ -133,13 +146,13 @@ async def test_request_without_token_gets_401(client, operation):
 
 
 @pytest.mark.parametrize("operation", CASES)
-async def test_other_user_can_neither_read_nor_change_data(client, owner, user, operation):
+async def test_other_user_can_neither_read_nor_change_data(client, owner, other_user, operation):
     (method, path), case = OPERATIONS[operation], CASES[operation]
     url = path.format_map({**vars(owner), "post_id": owner.hidden_post_id, **case.ids})
     export_before_request = await download_export(client, owner.user)
 
     response = await client.request(
-        method, url, json=case.build_body(owner), headers=user.headers, **case.options
+        method, url, json=case.build_body(owner), headers=other_user.headers, **case.options
     )
 
     assert response.status_code == case.expected_status

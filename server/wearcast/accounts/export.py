@@ -14,6 +14,7 @@ from wearcast.accounts.models import User
 from wearcast.accounts.profile import build_profile
 from wearcast.context import AppContext
 from wearcast.feed.export import select_feed_records
+from wearcast.fittings.queries import select_fitting_records
 from wearcast.media.models import MediaFile
 from wearcast.sync.service import begin_snapshot, select_all_records
 
@@ -60,6 +61,7 @@ async def load_records(session: AsyncSession, context: AppContext, user: User) -
     return {
         "profile": {**profile_fields, "avatar_path": user.avatar_path},
         **dict(await select_all_records(session, user.id)),
+        "fittings": await select_fitting_records(session, user.id),
         **await select_feed_records(session, user.id),
     }
 

@@ -49,17 +49,13 @@ async def send_magic_link(
 
     token = secrets.token_urlsafe(32)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    session.add(
-        MagicLink(
-            token_hash=hash_secret(context.settings, token),
-            code_hash=hash_secret(context.settings, code),
-            email=email,
-            password_hash=await hash_password(password) if password else None,
-            expires_at=get_current_time() + LINK_LIFETIME,
-        )
+    link = MagicLink(
+        token_hash=hash_secret(context.settings, token),
+        code_hash=hash_secret(context.settings, code),
+        email=email,
+        password_hash=await hash_password(password) if password else None,
+        expires_at=get_current_time() + LINK_LIFETIME,
     )
-    await release_connection(session)
-
     if password is None:
         purpose = MailPurpose.SIGN_IN
     else:
@@ -69,13 +65,12 @@ async def send_magic_link(
     try:
         await context.adapters.mailer.send_mail(render_magic_link_mail(email, purpose, url, code))
     except ApiError:
-        # Retries during a mail outage must not lock the user out. The link is deleted as well,
-        # or each refund would allow more guesses at a code.
+        # Retries during a mail outage must not lock the user out.
         await refund_rate_limit(session, LINKS_PER_EMAIL_LIMIT, email)
-        token_hash = hash_secret(context.settings, token)
-        await session.execute(delete(MagicLink).where(MagicLink.token_hash == token_hash))
         await session.commit()
         raise
+    # Stored only after delivery, or each refund would allow more guesses at a code.
+    session.add(link)
 
 
 async def find_link_by_code(session: AsyncSession, email: str, code_hash: str) -> MagicLink | None:
