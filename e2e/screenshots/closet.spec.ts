@@ -85,3 +85,15 @@ test('import review', async ({ page, account }) => {
   await expect(page.getByText('Tag manually')).toBeVisible();
   await captureScreen(page, 'add-item-manual');
 });
+
+test('import problems', async ({ page, account }) => {
+  await setTaggerMode('no_item');
+  await openApp(page, account, '/closet');
+  await page.route('**/media', (route) => route.abort(), { times: 1 });
+  await addPhotos(page, Array(2).fill(await renderPhoto('garments/green-wellies')));
+  await getControl(page, 'radio', 'Shoes').click();
+  await captureScreen(page, 'import-problems');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'closet-import-notice');
+});

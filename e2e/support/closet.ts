@@ -4,22 +4,23 @@ import type { Item } from '../../src/api/generated';
 import { type Account, callApi } from './api';
 import { pressButton } from './fixtures';
 import { choosePhotos, type Photo } from './photos';
+import { getServerCloset } from './todaySteps';
 
 export function setTaggerMode(mode: 'builtin' | 'fixed' | 'no_item' | 'unreachable') {
   return callApi('PUT', '/dev/tagger', { body: { mode } });
 }
 
 export async function fetchItems(account: Account): Promise<Item[]> {
-  return (await callApi('GET', '/sync', { account })).items;
+  return (await getServerCloset(account)).items;
 }
 
-/** Chooses `photos` through the Closet's add button. */
+/** Chooses `photos` through the Closet's add button, or the Add button of its empty state. */
 export async function addPhotos(
   page: Page,
   photos: Photo[],
   source: 'Photos' | 'Camera' = 'Photos',
 ): Promise<void> {
-  await pressButton(page, 'Add items');
+  await pressButton(page, /^Add( items)?$/);
   await choosePhotos(page, () => pressButton(page, source), photos);
 }
 

@@ -42,6 +42,15 @@ it('is not ready without a category', () => {
   expect(isDraftReady(buildDraft({ tagging: UNCERTAIN_TAGGING }))).toBe(false);
 });
 
+it.each([
+  [{ colors: ['navy'] }, 'Navy shirt'],
+  [{ colors: ['white', 'blue'] }, 'Blue shirt'],
+  [{ category: 'dress' }, 'Blue dress'],
+  [{ name: 'Office shirt', colors: ['navy'] }, 'Office shirt'],
+])('names a "Blue shirt" with the edits %j as %j', (edits, expectedName) => {
+  expect(toItemFields(buildDraft({ edits })).name).toBe(expectedName);
+});
+
 describe('sortDraftsForReview', () => {
   const getSortedIds = (drafts) => sortDraftsForReview(drafts).map((draft) => draft.id);
 

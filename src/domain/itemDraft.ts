@@ -1,5 +1,11 @@
 import type { Item, TagSuggestion } from '../api/generated';
-import { getSuggestedFormValues, itemFormSchema, type ItemFormValues } from './itemForm';
+import {
+  getSuggestedFormValues,
+  itemFormSchema,
+  type ItemFormValues,
+  MAX_NAME_LENGTH,
+} from './itemForm';
+import { CATEGORY_LABELS, COLOR_LABELS } from './options';
 
 /** An uploaded photo. Its `use_cutout` is true only if the server trusts the cutout. */
 export type UploadedPhoto = Pick<Item, 'photo_path' | 'cutout_path' | 'use_cutout'>;
@@ -45,8 +51,25 @@ export function getSuggestion({ tagging }: ItemDraft): TagSuggestion | null {
   return tagging?.status === 'suggested' ? tagging.suggestion : null;
 }
 
+/** Keeps a generated name such as "Black hoodie" true when its colour or category is corrected. */
+function getDefaultName(suggested: ItemFormValues, { category, colors }: ItemFormValues): string {
+  const [color] = colors;
+  if (!category || !color) return suggested.name;
+  if (category !== suggested.category) {
+    return `${COLOR_LABELS[color]} ${CATEGORY_LABELS[category].singular.toLowerCase()}`;
+  }
+  const [suggestedColor] = suggested.colors;
+  return suggestedColor && !colors.includes(suggestedColor)
+    ? suggested.name
+        .replace(new RegExp(`^${COLOR_LABELS[suggestedColor]}\\b`), COLOR_LABELS[color])
+        .slice(0, MAX_NAME_LENGTH)
+    : suggested.name;
+}
+
 export function getDraftValues(draft: ItemDraft): ItemFormValues {
-  return { ...getSuggestedFormValues(getSuggestion(draft)), ...draft.edits };
+  const suggested = getSuggestedFormValues(getSuggestion(draft));
+  const values = { ...suggested, ...draft.edits };
+  return { ...values, name: draft.edits.name ?? getDefaultName(suggested, values) };
 }
 
 export function getDraftPhoto({ photo, prefersCutout }: ItemDraft): UploadedPhoto | null {
@@ -77,8 +100,14 @@ export function isDraftPending({ stage }: ItemDraft): boolean {
   return stage !== 'complete' && stage !== 'failed';
 }
 
+// Drafts are immutable, and the review asks this of every draft whenever one of them changes.
+const readinessCache = new WeakMap<ItemDraft, boolean>();
+
 export function isDraftReady(draft: ItemDraft): boolean {
-  return draft.stage === 'complete' && toItemFields(draft) !== null;
+  const isReady =
+    readinessCache.get(draft) ?? (draft.stage === 'complete' && toItemFields(draft) !== null);
+  readinessCache.set(draft, isReady);
+  return isReady;
 }
 
 export function canRetryDraft({ stage, tagging }: ItemDraft): boolean {
@@ -92,7 +121,7 @@ export function isDraftUncertain(draft: ItemDraft): boolean {
   return !suggestion?.category || suggestion.colors.length === 0 || !isDraftReady(draft);
 }
 
-/** Puts uncertain drafts first, and otherwise keeps the order of picking. */
+/** Puts uncertain drafts first, and otherwise keeps their order. */
 export function sortDraftsForReview(drafts: readonly ItemDraft[]): ItemDraft[] {
   return [
     ...drafts.filter(isDraftUncertain),

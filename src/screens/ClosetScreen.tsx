@@ -95,13 +95,14 @@ export function ClosetScreen({ navigation }: TabScreenProps<'Closet'>): ReactEle
           />
         )}
       />
-      {selectedIds ? (
+      {selectedIds && (
         <SelectionActions
           items={selectedItems}
           isArchive={view.options.status === 'archived'}
           onDone={endSelection}
         />
-      ) : (
+      )}
+      {!selectedIds && hasItems && (
         <FloatingActionMenu
           accessibilityLabel="Add items"
           actions={[

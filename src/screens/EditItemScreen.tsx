@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { EditItemForm } from '../components/closet/EditItemForm';
-import { MissingItemState } from '../components/closet/MissingItemState';
 import { NavigationHeader } from '../components/common/NavigationHeader';
 import { Screen } from '../components/common/Screen';
+import { MissingRecordState } from '../components/sync/MissingRecordState';
 import type { StackScreenProps } from '../navigation/types';
 import { useItem } from '../stores/closetHooks';
 
@@ -12,7 +12,7 @@ export function EditItemScreen({ route }: StackScreenProps<'EditItem'>): ReactEl
   return (
     <Screen isModal>
       <NavigationHeader isModal title="Edit item" />
-      {item ? <EditItemForm item={item} /> : <MissingItemState />}
+      {item ? <EditItemForm item={item} /> : <MissingRecordState noun="item" />}
     </Screen>
   );
 }

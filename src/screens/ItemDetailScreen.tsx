@@ -7,7 +7,6 @@ import { ItemPhotoEditor } from '../components/closet/ItemPhotoEditor';
 import { ItemProperties } from '../components/closet/ItemProperties';
 import { ItemShortcuts } from '../components/closet/ItemShortcuts';
 import { ItemStatusRows } from '../components/closet/ItemStatusRows';
-import { MissingItemState } from '../components/closet/MissingItemState';
 import { useItemCommands } from '../components/closet/useItemCommands';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
@@ -15,6 +14,7 @@ import { IconButton } from '../components/common/IconButton';
 import { NavigationHeader } from '../components/common/NavigationHeader';
 import { Screen } from '../components/common/Screen';
 import { ScreenContent } from '../components/common/ScreenContent';
+import { MissingRecordState } from '../components/sync/MissingRecordState';
 import { useLogWear } from '../hooks/useLogWear';
 import type { StackScreenProps } from '../navigation/types';
 import { useItem } from '../stores/closetHooks';
@@ -33,7 +33,7 @@ export function ItemDetailScreen({
     return (
       <Screen>
         <NavigationHeader />
-        {!isClosing && <MissingItemState />}
+        {!isClosing && <MissingRecordState noun="item" />}
       </Screen>
     );
   }

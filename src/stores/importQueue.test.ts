@@ -49,6 +49,16 @@ describe('processing', () => {
     expect(getStages()).toEqual(['uploading', 'uploading', 'uploading', 'queued']);
   });
 
+  it('uploads a new photo before the rest of an earlier import', async () => {
+    queue.setOnline(false);
+    await addPhotos(3);
+    const [id] = await addPhotos(1);
+
+    queue.setOnline(true);
+
+    expect(getDrafts().find((draft) => draft.id === id).stage).toBe('uploading');
+  });
+
   it('continues after a photo that cannot be opened', async () => {
     device.photos.compressPhoto.mockRejectedValueOnce(new Error('Not an image'));
 

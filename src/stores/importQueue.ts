@@ -100,7 +100,7 @@ export async function startImportQueue(
     saveDrafts,
     addPhotos(sourceUris) {
       const newDrafts = sourceUris.map((uri) => createDraft(generateId(), uri));
-      store.setState(({ drafts }) => ({ drafts: [...drafts, ...newDrafts] }));
+      store.setState(({ drafts }) => ({ drafts: [...newDrafts, ...drafts] }));
       worker.scheduleWork();
       return newDrafts.map((draft) => draft.id);
     },

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ItemDraft } from '../domain/itemDraft';
 
 export type ImportState = {
-  /** In the order of picking. */
+  /** The latest pick comes first, so that one new photo does not wait for a long import. */
   drafts: ItemDraft[];
   /** From 0 to 1, by draft ID. It changes too often to be stored with the drafts. */
   uploadProgress: Record<string, number>;

@@ -104,7 +104,7 @@ export function createImportWorker(
       });
       applyChanges({ stage: 'complete' });
     } catch (error) {
-      applyChanges({ stage: 'failed', errorMessage: getErrorMessage(error) });
+      applyChanges({ stage: 'failed', errorMessage: `Upload failed. ${getErrorMessage(error)}` });
     }
     if (!signal.aborted) {
       uploadsByDraftId.delete(id);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { CONNECTION_MESSAGE } from '../../api/errorMessages';
 import { useItems, useSyncStatus } from '../../stores/closetHooks';
 import { EmptyState } from '../common/EmptyState';
+import { SyncErrorState } from '../sync/SyncErrorState';
 import type { ClosetView } from './useClosetView';
 
 type Props = { view: ClosetView; onAdd: () => void };
@@ -10,18 +10,11 @@ type Props = { view: ClosetView; onAdd: () => void };
 /** Explains why the grid shows no items, and offers the way out. */
 export function ClosetEmptyState({ view, onAdd }: Props): ReactElement {
   const items = useItems();
-  const { initialSync, isOnline, refresh } = useSyncStatus();
+  const { initialSync } = useSyncStatus();
   const { status } = view.options;
 
   if (items.length === 0 && initialSync === 'failed') {
-    return (
-      <EmptyState
-        illustration={isOnline ? 'error' : 'offline'}
-        title="We couldn’t load your closet"
-        message={isOnline ? 'Wearcast isn’t answering right now.' : CONNECTION_MESSAGE}
-        action={{ label: 'Retry', icon: 'refresh', onPress: () => void refresh() }}
-      />
-    );
+    return <SyncErrorState title="We couldn’t load your closet" />;
   }
   if (items.length === 0) {
     return (

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeInDown, useReducedMotion } from 'react-native-reanimated';
@@ -24,6 +25,8 @@ export function FloatingActionMenu({ accessibilityLabel, actions }: Props): Reac
   const [isOpen, setIsOpen] = useState(false);
   const closeMenu = useCallback(() => setIsOpen(false), []);
   useAndroidBack(isOpen, closeMenu);
+  // The cleanup runs when another tab is chosen.
+  useFocusEffect(useCallback(() => closeMenu, [closeMenu]));
 
   return (
     <View aria-modal={isOpen} style={styles.container}>
@@ -44,8 +47,10 @@ export function FloatingActionMenu({ accessibilityLabel, actions }: Props): Reac
               }}
               style={styles.action}
             >
-              <Icon name={icon} size={22} />
-              <AppText variant="bodyBold">{label}</AppText>
+              <Icon name={icon} size={22} color="onAccent" />
+              <AppText variant="bodyBold" color="onAccent">
+                {label}
+              </AppText>
             </Touchable>
           ))}
         </Animated.View>
@@ -86,6 +91,6 @@ const useStyles = createStyles((colors) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xl,
     borderRadius: radii.circle,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.onScrim,
   },
 }));

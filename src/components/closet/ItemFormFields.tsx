@@ -1,13 +1,14 @@
 import { useField } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 
-import { isWaterproofRelevant, MAX_COLORS, MAX_NAME_LENGTH } from '../../domain/itemForm';
+import { isWaterproofRelevant, MAX_NAME_LENGTH } from '../../domain/itemForm';
 import { WARMTH_OPTIONS } from '../../domain/options';
 import { FormTextField } from '../common/FormTextField';
 import { ListGroup } from '../common/ListGroup';
 import { SwitchRow } from '../common/SwitchRow';
 import { ChipField } from './ChipField';
-import { CATEGORY_OPTIONS, COLOR_OPTIONS, SEASON_OPTIONS } from './chipOptions';
+import { CATEGORY_OPTIONS, SEASON_OPTIONS } from './chipOptions';
+import { ColorField } from './ColorField';
 import { PurchaseFields } from './PurchaseFields';
 import { StyleTagFields } from './StyleTagFields';
 import type { ItemForm } from './useItemForm';
@@ -50,11 +51,7 @@ export function ItemFormFields({ form }: Props): ReactElement {
         options={CATEGORY_OPTIONS}
       />
       {isWaterproofProminent && waterproofSwitch}
-      <form.Field name="colors">
-        {(field) => (
-          <ChipField field={field} label="Colours" options={COLOR_OPTIONS} maxCount={MAX_COLORS} />
-        )}
-      </form.Field>
+      <ColorField form={form} />
       <form.Field name="warmth">
         {(field) => (
           <ChipField

@@ -43,7 +43,7 @@ export function ItemPhotoEditor({ item }: Props): ReactElement {
   const controls = (
     <>
       <PhotoButton
-        label="Photo"
+        label="Change"
         accessibilityLabel="Change photo"
         icon="camera-outline"
         side="left"

@@ -24,7 +24,7 @@ export function PhotoProgress({ label, fraction }: Props): ReactElement {
         ) : (
           <ProgressBar accessibilityLabel={label} fraction={fraction} style={styles.bar} />
         )}
-        <AppText variant="label" isCentered maxFontSizeMultiplier={1.3}>
+        <AppText aria-live="polite" variant="label" isCentered maxFontSizeMultiplier={1.3}>
           {label}
         </AppText>
       </View>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Item } from '../../api/generated';
-import { radii, spacing } from '../../styles/metrics';
 import { createStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { FLOATING_BUTTON_SIZE } from '../common/FloatingActionButton';
@@ -56,8 +55,8 @@ export function SelectionActions({ items, isArchive, onDone }: Props): ReactElem
           onPress={onPress}
           style={styles.action}
         >
-          <Icon name={icon} size={22} color="onInverseSurface" />
-          <AppText variant="caption" color="onInverseSurface" maxFontSizeMultiplier={1.3}>
+          <Icon name={icon} size={22} />
+          <AppText variant="caption" maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
         </Touchable>
@@ -68,13 +67,8 @@ export function SelectionActions({ items, isArchive, onDone }: Props): ReactElem
 
 const useStyles = createStyles((colors) => ({
   bar: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    bottom: spacing.lg,
     flexDirection: 'row',
-    borderRadius: radii.sheet,
-    backgroundColor: colors.inverseSurface,
+    backgroundColor: colors.accentTint,
   },
   action: {
     flex: 1,

@@ -50,6 +50,7 @@ export function StyleTagFields({ form }: Props): ReactElement {
       <FormTextField
         field={newTagField}
         label="Your own tag"
+        placeholder="Holiday, date night…"
         autoCapitalize="none"
         maxLength={MAX_STYLE_TAG_LENGTH}
         returnKeyType="done"

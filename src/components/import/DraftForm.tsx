@@ -2,12 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import {
-  getDraftPhoto,
-  getDraftValues,
-  isDraftPending,
-  type ItemDraft,
-} from '../../domain/itemDraft';
+import { getDraftPhoto, getDraftValues, type ItemDraft } from '../../domain/itemDraft';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useQueuePhotos } from '../../hooks/useQueuePhotos';
 import type { StackParams, StackScreenProps } from '../../navigation/types';
@@ -16,13 +11,14 @@ import { CutoutButton } from '../closet/CutoutButton';
 import { ItemFormFields } from '../closet/ItemFormFields';
 import { ItemFormFooter } from '../closet/ItemFormFooter';
 import { PhotoFrame } from '../closet/PhotoFrame';
+import { PhotoProgress } from '../closet/PhotoProgress';
 import { useItemForm } from '../closet/useItemForm';
 import { Button } from '../common/Button';
 import { ScreenContent } from '../common/ScreenContent';
 import { DraftNotice } from './DraftNotice';
 import { DraftPhoto } from './DraftPhoto';
-import { DraftProgress } from './DraftProgress';
 import { useDraftCommands } from './useDraftCommands';
+import { useDraftProgress } from './useDraftProgress';
 
 /** Leaves room for the first fields under the photo. */
 const PHOTO_HEIGHT_FRACTION = 0.36;
@@ -35,6 +31,7 @@ export function DraftForm({ draft, origin }: Props): ReactElement {
   const { height } = useWindowDimensions();
   const queue = useImportQueue();
   const { saveDrafts, removeDrafts } = useDraftCommands();
+  const progress = useDraftProgress(draft);
   const queuePhotos = useQueuePhotos();
   const markSaved = useDiscardPrompt(origin !== 'review', () => queue.removeDrafts([draft.id]));
 
@@ -82,8 +79,8 @@ export function DraftForm({ draft, origin }: Props): ReactElement {
       )}
     </ItemFormFooter>
   );
-  const overlay = isDraftPending(draft) ? (
-    <DraftProgress draft={draft} />
+  const overlay = progress ? (
+    <PhotoProgress {...progress} />
   ) : (
     <CutoutButton
       photo={getDraftPhoto(draft)}

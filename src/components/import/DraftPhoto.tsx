@@ -7,7 +7,7 @@ import { getImportPhotoPath } from '../../stores/importStorage';
 import { ItemImage } from '../closet/ItemImage';
 import { RoundedPhoto } from '../closet/RoundedPhoto';
 
-const PENDING_BLUR_RADIUS = 14;
+const PENDING_BLUR_RADII = { thumbnail: 4, full: 12 };
 
 type Props = { draft: ItemDraft; size: 'thumbnail' | 'full' };
 
@@ -28,7 +28,7 @@ export function DraftPhoto({ draft, size }: Props): ReactElement | null {
   return (
     <RoundedPhoto
       source={{ uri: files.getUri(getImportPhotoPath(userId, draft.id)) }}
-      blurRadius={isPending ? PENDING_BLUR_RADIUS : 0}
+      blurRadius={isPending ? PENDING_BLUR_RADII[size] : 0}
       recyclingKey={draft.id}
     />
   );

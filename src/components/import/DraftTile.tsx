@@ -9,7 +9,6 @@ import { PhotoFrame } from '../closet/PhotoFrame';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 import { DraftPhoto } from './DraftPhoto';
-import { DraftProgress } from './DraftProgress';
 import { getDraftName } from './importText';
 import { useDraftCommands } from './useDraftCommands';
 
@@ -32,9 +31,7 @@ export function DraftTile({ draft, style }: Props): ReactElement {
           <DraftPhoto draft={draft} size="thumbnail" />
         </PhotoFrame>
       </Touchable>
-      {isDraftPending(draft) ? (
-        <DraftProgress draft={draft} />
-      ) : (
+      {!isDraftPending(draft) && (
         <CutoutButton
           isCompact
           photo={getDraftPhoto(draft)}

@@ -14,7 +14,7 @@ function describeReadiness(drafts: readonly ItemDraft[]): string {
   const readyCount = drafts.filter(isDraftReady).length;
   return readyCount === drafts.length
     ? `${readyCount} ready. Tap a photo to correct it.`
-    : `${readyCount} of ${drafts.length} ready. The rest stay here until you finish them.`;
+    : `${readyCount} of ${drafts.length} ready. The rest stay in review.`;
 }
 
 export function ImportSummary({ drafts }: Props): ReactElement {

@@ -21,6 +21,17 @@ import { describeDraftProblem } from './importText';
 
 type Props = { draft: ItemDraft };
 
+function describeNextStep(draft: ItemDraft): string | null {
+  const { category, colors } = getDraftValues(draft);
+  if (draft.stage === 'failed' || category === null) {
+    return describeDraftProblem(draft);
+  }
+  if (colors.length === 0) {
+    return 'Choose a colour';
+  }
+  return isDraftReady(draft) ? null : 'Tap the photo to check its details';
+}
+
 /** A draft that needs the user, with chips for whatever the suggestion left out. */
 export const UncertainDraftRow = memo(function UncertainDraftRow({ draft }: Props): ReactElement {
   const styles = useStyles();
@@ -28,7 +39,7 @@ export const UncertainDraftRow = memo(function UncertainDraftRow({ draft }: Prop
   const { category, colors } = getDraftValues(draft);
   const isFailed = draft.stage === 'failed';
   const needsColor = category !== null && (!getSuggestion(draft)?.colors.length || !colors.length);
-  const problem = isDraftReady(draft) ? null : (describeDraftProblem(draft) ?? 'Check the details');
+  const problem = describeNextStep(draft);
 
   return (
     <View style={styles.row}>

@@ -17,13 +17,14 @@ export function getDraftName(draft: ItemDraft): string {
   return name.trim() || (category ? CATEGORY_LABELS[category].singular : 'New item');
 }
 
-/** Returns why a draft needs the user's attention, or null if the suggestion is complete. */
-export function describeDraftProblem({ errorMessage, tagging }: ItemDraft): string | null {
+/** Returns why a draft needs the user's attention, or null if it does not. */
+export function describeDraftProblem(draft: ItemDraft): string | null {
+  const { errorMessage, tagging } = draft;
   if (errorMessage || !tagging) {
     return errorMessage;
   }
   if (tagging.status === 'suggested') {
-    return tagging.suggestion.category ? null : 'What kind of item is this?';
+    return getDraftValues(draft).category ? null : 'What kind of item is this?';
   }
   return tagging.status === 'noItem' ? 'No item detected' : 'Tag manually';
 }
