@@ -31,9 +31,7 @@ def run_testing_server() -> None:
     database_name = get_database_name(settings.database_url)
     if not database_name.startswith(DISPOSABLE_DATABASE_PREFIXES):
         prefixes = " or ".join(DISPOSABLE_DATABASE_PREFIXES)
-        sys.exit(
-            f"Refusing to drop '{database_name}': DATABASE_URL must name a {prefixes}* database."
-        )
+        sys.exit(f"Refusing to drop '{database_name}': the name must start with {prefixes}.")
     require_postgresql(settings.database_url)
     # uvicorn raises the signal again after its shutdown, which would skip the `finally` block.
     signal.signal(signal.SIGTERM, lambda signal_number, frame: sys.exit())

@@ -14,6 +14,7 @@ from wearcast.cities.search import load_city_index
 from wearcast.context import AppContext, create_context
 from wearcast.error_handlers import register_error_handlers
 from wearcast.errors import ErrorResponse
+from wearcast.feed.image_router import router as post_image_router
 from wearcast.feed.moderation_router import router as moderation_router
 from wearcast.feed.router import router as feed_router
 from wearcast.fittings.events_router import router as events_router
@@ -51,6 +52,7 @@ ROUTERS = [
     fittings_router,
     events_router,
     feed_router,
+    post_image_router,
     moderation_router,
 ]
 

@@ -20,6 +20,7 @@ from wearcast.app import create_api
 PUBLIC_OPERATIONS = {
     "get_health",
     "get_media",
+    "get_post_image",
     "request_magic_link",
     "sign_in",
     "sign_up",

@@ -11,18 +11,14 @@ from wearcast.database import release_connection
 from wearcast.errors import ApiError, ErrorCode, InvalidFieldError
 from wearcast.media.images import MAX_UPLOAD_BYTES, transcode_image
 from wearcast.media.models import MediaPurpose
+from wearcast.media.responses import IMAGE_RESPONSES, create_image_response
 from wearcast.media.schemas import MediaPath, MediaSize, MediaUpload, UploadedMedia
 from wearcast.media.service import require_owned_media, store_media
 from wearcast.media.storage import MediaNotFoundError
 from wearcast.rate_limits import RateLimit, consume_rate_limit
-from wearcast.schemas import VerbatimText, describe_binary_response
+from wearcast.schemas import VerbatimText
 
 UPLOAD_LIMIT = RateLimit("upload", 2000, timedelta(days=1), ErrorCode.UPLOAD_LIMIT_REACHED)
-# A stored file never changes. It is personal, so only the user's own device may cache it.
-IMAGE_HEADERS = {
-    "Cache-Control": "private, max-age=31536000, immutable",
-    "X-Content-Type-Options": "nosniff",
-}
 
 router = APIRouter(prefix="/media", tags=["media"])
 
@@ -48,11 +44,7 @@ async def upload_media(
     return UploadedMedia(path=path, url=context.media_signer.create_url(path))
 
 
-@router.get(
-    "/{path}",
-    response_class=Response,
-    responses=describe_binary_response("image/jpeg", "image/webp"),
-)
+@router.get("/{path}", response_class=Response, responses=IMAGE_RESPONSES)
 async def get_media(
     path: MediaPath,
     signature: VerbatimText,
@@ -67,9 +59,4 @@ async def get_media(
         await release_connection(session)
     elif scope != path:
         raise MediaNotFoundError(path)
-    is_webp = size is MediaSize.THUMBNAIL or path.endswith(".webp")
-    return Response(
-        await context.media_storage.read_image(path, size),
-        media_type="image/webp" if is_webp else "image/jpeg",
-        headers=IMAGE_HEADERS,
-    )
+    return await create_image_response(context.media_storage, path, size)
