@@ -4,6 +4,8 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as generateId } from 'uuid';
 
 import {
   createPost,
@@ -60,8 +62,10 @@ export function usePost(postId: string): UseQueryResult<Post> {
   });
 }
 
+/** Every attempt of one mounted form sends the same ID, so a retry cannot post twice. */
 export function useCreatePost(): UseMutationResult<unknown, Error, NewPost> {
   const { files, photos } = useServices();
+  const [id] = useState(() => generateId());
 
   async function uploadImage(captureImage: () => Promise<string>): Promise<string> {
     const uri = await photos.compressPhoto(await captureImage());
@@ -74,7 +78,7 @@ export function useCreatePost(): UseMutationResult<unknown, Error, NewPost> {
         'fittingId' in source
           ? { fitting_id: source.fittingId }
           : { image_path: await uploadImage(source.captureImage) };
-      return createPost({ body: { ...fields, ...image } });
+      return createPost({ body: { id, ...fields, ...image } });
     },
     onSuccess: () => void refetchPostLists(),
   });

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from wearcast.errors import NotFoundError
 from wearcast.feed.enums import PostStatus
+from wearcast.feed.image_router import get_public_path
 from wearcast.feed.models import Block, Like, PostRecord, PostStyleTag, Reaction, Report, SavedPost
 from wearcast.feed.schemas import Post, PostPage
 from wearcast.media.schemas import MediaSize
@@ -68,8 +69,10 @@ SAVED_POSTS = PagedQuery(
 
 
 def build_post_fields(row: Row[*tuple[Any, ...]], signer: MediaSigner) -> dict[str, Any]:
+    # Only its author and moderators can read a hidden post, and they still see its image.
+    is_visible = row.status is PostStatus.VISIBLE
     # One signature covers both sizes, and signing is a large part of a page's cost.
-    image_url = signer.create_url(row.image_path)
+    image_url = signer.create_url(get_public_path(row.image_path) if is_visible else row.image_path)
     return {
         **row._asdict(),
         "image_url": image_url,

@@ -35,8 +35,10 @@ async def list_posts(
 async def create_post(
     body: PostCreate, user: CurrentUser, session: Transaction, context: Context
 ) -> Post:
-    post_id = await service.create_post(session, context.media_storage, user.id, body)
-    return await queries.select_post(session, context.media_signer, user.id, post_id)
+    # Read first, because a rollback in the service expires the attributes of `user`.
+    author_id = user.id
+    post_id = await service.create_post(session, context.media_storage, author_id, body)
+    return await queries.select_post(session, context.media_signer, author_id, post_id)
 
 
 @router.get("/posts/{post_id}")

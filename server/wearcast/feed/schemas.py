@@ -15,6 +15,9 @@ Caption = Annotated[Text, Field(max_length=300)]
 class PostCreate(RequestSchema):
     """A post of either an upload with the purpose `post` or the result of a fitting."""
 
+    id: UUID | None = Field(
+        default=None, description="A repeated request with the same ID returns the first post"
+    )
     image_path: MediaPath | None = None
     fitting_id: UUID | None = None
     caption: Caption

@@ -1,9 +1,9 @@
 """Publishing posts and reacting to them."""
 
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,7 +21,7 @@ from wearcast.media.models import MediaPurpose
 from wearcast.media.schemas import MediaSize
 from wearcast.media.service import require_owned_media, store_media
 from wearcast.media.storage import MediaStorage
-from wearcast.rate_limits import RateLimit, consume_rate_limit
+from wearcast.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
 
 POST_LIMIT = RateLimit("post", 30, timedelta(days=1), ErrorCode.POST_LIMIT_REACHED)
 REPORT_THRESHOLD = 5
@@ -42,10 +42,18 @@ async def resolve_source_path(session: AsyncSession, author_id: UUID, body: Post
     return result_path
 
 
+async def is_own_post(session: AsyncSession, author_id: UUID, post_id: UUID) -> bool:
+    is_match = exists().where(PostRecord.id == post_id, PostRecord.author_id == author_id)
+    return (await session.execute(select(is_match))).scalar_one()
+
+
 async def create_post(
     session: AsyncSession, storage: MediaStorage, author_id: UUID, body: PostCreate
 ) -> UUID:
     """Publish a copy of the image, so that the post exposes no private path and outlives it."""
+    post_id = body.id or uuid4()
+    if await is_own_post(session, author_id, post_id):
+        return post_id
     source_path = await resolve_source_path(session, author_id, body)
     await consume_rate_limit(session, POST_LIMIT, author_id)
     await release_connection(session)
@@ -57,17 +65,33 @@ async def create_post(
     )
     image_path = await store_media(session, storage, author_id, MediaPurpose.POST, image)
     now = get_current_time()
-    post = PostRecord(
-        author_id=author_id, image_path=image_path, caption=body.caption, created_at=now
+    inserted_id = await session.scalar(
+        insert(PostRecord)
+        .values(
+            id=post_id,
+            author_id=author_id,
+            image_path=image_path,
+            caption=body.caption,
+            created_at=now,
+        )
+        .on_conflict_do_nothing(index_elements=[PostRecord.id])
+        .returning(PostRecord.id)
     )
-    session.add(post)
-    await session.flush()
+    if inserted_id is None:
+        # The rollback leaves the copied image without an owner, for the clean-up job.
+        await session.rollback()
+        if not await is_own_post(session, author_id, post_id):
+            raise NotFoundError("id", post_id)
+        # A concurrent request with the same ID has created and counted the post.
+        await refund_rate_limit(session, POST_LIMIT, author_id)
+        return post_id
+
     session.add_all(
-        PostStyleTag(post_id=post.id, style_tag=style_tag, position=position, created_at=now)
+        PostStyleTag(post_id=post_id, style_tag=style_tag, position=position, created_at=now)
         for position, style_tag in enumerate(body.style_tags)
     )
     await session.flush()
-    return post.id
+    return post_id
 
 
 async def add_reaction(
