@@ -10,6 +10,8 @@ import { CreatePostScreen } from '../screens/CreatePostScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
 import { EditItemScreen } from '../screens/EditItemScreen';
 import { EditNameScreen } from '../screens/EditNameScreen';
+import { FittingOverlayScreen } from '../screens/FittingOverlayScreen';
+import { FittingResultScreen } from '../screens/FittingResultScreen';
 import { ImportReviewScreen } from '../screens/ImportReviewScreen';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { ModerationScreen } from '../screens/ModerationScreen';
@@ -48,6 +50,7 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="Moderation" component={ModerationScreen} />
           <Stack.Screen name="Stats" component={StatsScreen} />
           <Stack.Screen name="OutfitDetail" component={OutfitDetailScreen} />
+          <Stack.Screen name="FittingResult" component={FittingResultScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
@@ -61,6 +64,7 @@ export function SignedInNavigator(): ReactElement {
           {/* Full screen, so that a downward drag on a canvas cannot dismiss it on iOS. */}
           <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
             <Stack.Screen name="OutfitBuilder" component={OutfitBuilderScreen} />
+            <Stack.Screen name="FittingOverlay" component={FittingOverlayScreen} />
           </Stack.Group>
         </>
       )}

@@ -15,7 +15,7 @@ export const linking: LinkingOptions<StackParams> = {
           Today: 'today',
           Closet: 'closet',
           Outfits: 'outfits',
-          Fitting: 'try-on',
+          Fitting: { path: 'try-on', parse: { itemIds: (ids: string) => ids.split(',') } },
           Feed: 'feed',
         },
       },

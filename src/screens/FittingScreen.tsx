@@ -1,12 +1,88 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import type { Fitting } from '../api/generated';
+import { AppText } from '../components/common/AppText';
+import { EmptyState } from '../components/common/EmptyState';
+import { ErrorState } from '../components/common/ErrorState';
+import { Grid } from '../components/common/Grid';
 import { Screen } from '../components/common/Screen';
 import { TabHeader } from '../components/common/TabHeader';
+import { FittingCard } from '../components/fitting/FittingCard';
+import { FittingForm } from '../components/fitting/FittingForm';
+import { FittingStatusUpdates } from '../components/fitting/FittingStatusUpdates';
+import { useFittingNotices } from '../components/fitting/useFittingNotices';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import type { TabScreenProps } from '../navigation/types';
+import { useFittingHistory } from '../queries/fittings';
+import { spacing } from '../styles/metrics';
 
-export function FittingScreen(): ReactElement {
+const NO_ITEM_IDS: string[] = [];
+const NO_FITTINGS: Fitting[] = [];
+
+export function FittingScreen({ navigation, route }: TabScreenProps<'Fitting'>): ReactElement {
+  const history = useFittingHistory();
+  const { refetch } = history;
+  const fittings = history.data?.items ?? NO_FITTINGS;
+  const refreshProps = usePullToRefresh(refetch);
+  const hasHistorySection = fittings.length > 0 || history.data?.is_available !== false;
+  useFittingNotices(fittings);
+  // Another device may have used tries or added results.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  const header = (
+    <View>
+      <FittingForm
+        itemIds={route.params?.itemIds ?? NO_ITEM_IDS}
+        outfitId={route.params?.outfitId}
+        onChange={(selection) => navigation.setParams(selection)}
+      />
+      {hasHistorySection && (
+        <AppText role="heading" variant="section" style={styles.historyTitle}>
+          Recent results
+        </AppText>
+      )}
+    </View>
+  );
+  const emptyState = history.isError ? (
+    <ErrorState title="We couldn’t load your results" error={history.error} onRetry={refetch} />
+  ) : (
+    <EmptyState illustration="fitting" title="Your try-ons will appear here" />
+  );
+
   return (
     <Screen>
-      <TabHeader title="Fitting" />
+      <TabHeader title="Try-On" />
+      <Grid
+        layout="card"
+        data={fittings}
+        header={header}
+        emptyState={hasHistorySection ? emptyState : undefined}
+        isLoading={history.isPending}
+        onEndReached={() => {
+          if (history.hasNextPage && !history.isFetching) {
+            void history.fetchNextPage();
+          }
+        }}
+        renderEntry={(fitting) => (
+          <FittingCard
+            fitting={fitting}
+            onPress={() => navigation.navigate('FittingResult', { fittingId: fitting.id })}
+          />
+        )}
+        {...refreshProps}
+      />
+      {/* A tab stays mounted, so the updates continue while the user is on another screen. */}
+      <FittingStatusUpdates fittings={fittings} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  historyTitle: {
+    marginTop: spacing.xl,
+    marginBottom: spacing.xs,
+    marginHorizontal: spacing.gutter,
+  },
+});

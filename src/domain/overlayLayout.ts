@@ -1,0 +1,46 @@
+import { sortBy } from 'es-toolkit';
+
+import type { Category, Item, ItemPlacement } from '../api/generated';
+import { CANVAS_ASPECT_RATIO } from './collageLayout';
+
+/** The largest box of a category, in fractions of the canvas. `x` is its centre. */
+type Slot = { layer: number; x: number; top: number; width: number; height: number };
+
+/** For a person who faces the camera and fills the height of the photo. */
+const SLOTS: Record<Category, Slot> = {
+  shoes: { layer: 1, x: 0.5, top: 0.8, width: 0.24, height: 0.175 },
+  bottom: { layer: 0, x: 0.5, top: 0.41, width: 0.32, height: 0.52 },
+  dress: { layer: 2, x: 0.5, top: 0.19, width: 0.47, height: 0.6 },
+  top: { layer: 3, x: 0.5, top: 0.185, width: 0.47, height: 0.38 },
+  outerwear: { layer: 4, x: 0.5, top: 0.17, width: 0.5, height: 0.58 },
+  bag: { layer: 5, x: 0.73, top: 0.55, width: 0.22, height: 0.22 },
+  // A hat, a scarf and a watch share this category, so accessories start beside the body.
+  accessory: { layer: 6, x: 0.13, top: 0.04, width: 0.18, height: 0.135 },
+};
+
+const ACCESSORY_SPACING = 0.155;
+
+function fitToSlot(slot: Slot, aspectRatio: number | undefined): Pick<Slot, 'width' | 'height'> {
+  if (aspectRatio === undefined) return slot;
+  const height = Math.min(slot.height, (slot.width * CANVAS_ASPECT_RATIO) / aspectRatio);
+  return { width: (height * aspectRatio) / CANVAS_ASPECT_RATIO, height };
+}
+
+/**
+ * Places items over a full-length photo, back to front. `aspectRatios` holds the width divided by
+ * the height of each item's image, so that shorts hang from the waist as trousers do.
+ */
+export function buildOverlayLayout(
+  items: readonly Pick<Item, 'id' | 'category'>[],
+  aspectRatios: Readonly<Partial<Record<string, number>>> = {},
+): ItemPlacement[] {
+  const accessories = items.filter(({ category }) => category === 'accessory');
+  return sortBy(items, [({ category }) => SLOTS[category].layer]).map((item) => {
+    const slot = SLOTS[item.category];
+    const { width, height } = fitToSlot(slot, aspectRatios[item.id]);
+    const top = slot.top + Math.max(0, accessories.indexOf(item)) * ACCESSORY_SPACING;
+    // Shoes stand on the floor; everything else hangs from the top of its slot.
+    const y = item.category === 'shoes' ? top + slot.height - height / 2 : top + height / 2;
+    return { item_id: item.id, x: slot.x, y, width, height, rotation: 0 };
+  });
+}
