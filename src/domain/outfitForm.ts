@@ -69,12 +69,12 @@ export function toOutfitFields(
   knownOccasions: readonly string[],
 ): EditableOutfitFields {
   const occasion = occasionSchema.parse(values.occasion);
+  const knownOccasion = knownOccasions.find((known) => foldText(known) === foldText(occasion));
   return {
     item_ids: items.map((item) => item.id),
     layout: values.layout && resolveLayout(items, values.layout),
     name: outfitNameSchema.parse(values.name) || suggestOutfitName(items),
-    occasion:
-      knownOccasions.find((known) => foldText(known) === foldText(occasion)) ?? (occasion || null),
+    occasion: occasion ? (knownOccasion ?? occasion) : null,
   };
 }
 

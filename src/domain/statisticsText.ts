@@ -14,8 +14,7 @@ export function describeBucket(bucket: WearBucket, interval: WearFrequency['inte
 }
 
 export function describeWearFrequency({ interval, buckets }: WearFrequency): string {
-  const peak = maxBy(buckets, (bucket) => bucket.wearCount);
-  if (!peak || peak.wearCount === 0) return 'Nothing logged yet. Tap “Wear this” on an outfit.';
+  const peak = maxBy(buckets, (bucket) => bucket.wearCount)!;
   const total = sumBy(buckets, (bucket) => bucket.wearCount);
   return `${formatCount(total, 'wear')}, with a high of ${peak.wearCount} ${describeBucket(peak, interval)}.`;
 }

@@ -24,12 +24,8 @@ export function OutfitBuilderScreen({
   );
   const title = outfitId ? 'Edit outfit' : 'New outfit';
 
-  function closeBuilder(savedOutfitId: string): void {
-    if (outfitId) {
-      navigation.popTo('OutfitDetail', { outfitId: savedOutfitId });
-    } else {
-      navigation.goBack();
-    }
+  function showSavedOutfit(savedOutfitId: string): void {
+    navigation.popTo('OutfitDetail', { outfitId: savedOutfitId });
     showToast('Outfit saved');
   }
 
@@ -40,7 +36,7 @@ export function OutfitBuilderScreen({
           title={title}
           outfit={outfit}
           initialItemIds={itemIds}
-          onSaved={closeBuilder}
+          onSaved={showSavedOutfit}
         />
       ) : (
         <>

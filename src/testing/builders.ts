@@ -1,6 +1,14 @@
 import dayjs from 'dayjs';
 
-import type { Item, Outfit, PlannedOutfit, Profile, WearLog, Weather } from '../api/generated';
+import type {
+  Item,
+  ItemPlacement,
+  Outfit,
+  PlannedOutfit,
+  Profile,
+  WearLog,
+  Weather,
+} from '../api/generated';
 
 const CREATED_AT = '2026-01-01T12:00:00.000Z';
 
@@ -60,6 +68,10 @@ export function buildOutfit(overrides: Partial<Outfit> = {}): Outfit {
     updated_at: CREATED_AT,
     ...overrides,
   };
+}
+
+export function buildPlacement(overrides: Partial<ItemPlacement> = {}): ItemPlacement {
+  return { item_id: buildId(), x: 0.5, y: 0.5, width: 0.4, height: 0.2, rotation: 0, ...overrides };
 }
 
 export function buildWearLog(overrides: Partial<WearLog> = {}): WearLog {

@@ -28,13 +28,20 @@ export function OutfitHero({ items, layout, heightFraction }: Props): ReactEleme
       style={styles.tile}
     >
       <View style={[styles.collage, { maxWidth: height * heightFraction * CANVAS_ASPECT_RATIO }]}>
-        <OutfitCollage items={items} layout={layout} imageSize="full" />
+        <OutfitCollage items={items} layout={layout} imageSize="full" style={styles.canvas} />
       </View>
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  tile: { alignItems: 'center', borderRadius: radii.tile, backgroundColor: colors.garmentTile },
+  tile: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.tile,
+    backgroundColor: colors.garmentTile,
+  },
   collage: { width: '100%' },
+  // An item that overhangs the canvas is clipped at the tile's visible edge instead.
+  canvas: { overflow: 'visible' },
 }));

@@ -15,7 +15,7 @@ export function OutfitsEmptyState({ onCreate }: Props): ReactElement {
     <EmptyState
       illustration="outfits"
       title="No outfits yet"
-      message="Put your favourite pieces together and they’re ready to wear in one tap."
+      message="Put your favourite pieces together, ready for any morning."
       action={{ label: 'Create an outfit', icon: 'plus', onPress: onCreate }}
     />
   );

@@ -34,6 +34,8 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.tag,
     borderWidth: 2,
     borderColor: colors.accent,
+    // The accent alone is too faint on a pale tile or photo.
+    boxShadow: `0 0 0 1px ${colors.scrim}`,
     pointerEvents: 'none',
   },
 }));

@@ -9,9 +9,8 @@ import { textStyles } from '../../styles/typography';
 const HEIGHT = 176;
 const PLOT_TOP = 18;
 const PLOT_BOTTOM = HEIGHT - 22;
-const DIGIT_WIDTH = 7.5;
+const CHARACTER_WIDTH = 7.2;
 const LABEL_GAP = 6;
-const AXIS_LABEL_WIDTH = 52;
 const BAR_WIDTH_FRACTION = 0.64;
 const MAX_BAR_RADIUS = 4;
 
@@ -26,15 +25,16 @@ export function ColumnChart({ columns }: Props): ReactElement {
   const ticks = buildAxisTicks(maxValue);
   const maxTick = Math.max(...ticks);
 
-  const plotLeft = String(maxTick).length * DIGIT_WIDTH + LABEL_GAP;
+  const plotLeft = String(maxTick).length * CHARACTER_WIDTH + LABEL_GAP;
   const columnWidth = (width - plotLeft) / columns.length;
   const barWidth = columnWidth * BAR_WIDTH_FRACTION;
-  const labelInterval = Math.ceil(AXIS_LABEL_WIDTH / columnWidth);
-  const doAllValuesFit = columnWidth >= Math.max(2, String(maxValue).length) * DIGIT_WIDTH + 2;
+  const maxLabelWidth = Math.max(...columns.map(({ label }) => label.length)) * CHARACTER_WIDTH;
+  const labelInterval = Math.ceil((maxLabelWidth + 2 * LABEL_GAP) / columnWidth);
+  const doAllValuesFit = columnWidth >= Math.max(2, String(maxValue).length) * CHARACTER_WIDTH;
   const getY = (value: number): number =>
     PLOT_BOTTOM - (value / maxTick) * (PLOT_BOTTOM - PLOT_TOP);
   const getLabelX = (center: number, label: string): number =>
-    Math.min(center, width - (label.length * DIGIT_WIDTH) / 2);
+    Math.min(center, width - (label.length * CHARACTER_WIDTH) / 2);
 
   const { fontFamily, fontSize } = textStyles.caption;
   const axisTextProps = { fontFamily, fontSize, fill: colors.secondaryText };

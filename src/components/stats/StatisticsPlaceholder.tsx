@@ -31,7 +31,7 @@ export function StatisticsPlaceholder(): ReactElement {
         <EmptyState
           illustration="stats"
           title="No stats yet"
-          message="Add your clothes and log what you wear to see what earns its place."
+          message="Add your clothes to see what you really wear."
           action={{
             label: 'Go to Closet',
             onPress: () => navigation.popTo('Tabs', { screen: 'Closet' }),

@@ -22,7 +22,7 @@ export function UnwornItemRow({ item, today, season }: Props): ReactElement {
   const { setStatus } = useItemCommands();
   const name = getItemName(item);
   const isPrioritized = item.is_prioritized;
-  const seasonNote = isInSeason(item, season) ? '' : ' · Out of season';
+  const seasonNote = isInSeason(item, season) ? '' : '\nOut of season';
 
   function togglePriority(): void {
     updateItem(item.id, { is_prioritized: !isPrioritized });

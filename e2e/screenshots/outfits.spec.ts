@@ -1,0 +1,61 @@
+import { getDemoAccount } from '../support/api';
+import { captureScreen } from '../support/capture';
+import { API_URL } from '../support/environment';
+import { openApp, pressButton, setOffline, test } from '../support/fixtures';
+
+test('outfit list and detail', async ({ page }) => {
+  await openApp(page, await getDemoAccount(), '/outfits');
+  const card = page.getByRole('button', { name: /\d items$/ }).first();
+  await card.waitFor();
+  await captureScreen(page, 'outfits');
+
+  await card.click();
+  await captureScreen(page, 'outfit-detail');
+  await page.getByRole('button', { name: /Shoes/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'outfit-detail-items');
+  await pressButton(page, 'Plan');
+  await captureScreen(page, 'outfit-plan');
+});
+
+test('outfit builder', async ({ page }) => {
+  await openApp(page, await getDemoAccount(), '/outfits');
+  await page.getByRole('radio', { name: /^All/ }).waitFor();
+  await pressButton(page, 'Create an outfit');
+  await captureScreen(page, 'outfit-builder-empty');
+
+  for (const slot of ['Shoes', 'Outerwear', 'Bottoms', 'Tops']) {
+    await page.getByRole('radio', { name: slot, exact: true }).click();
+    await page.getByRole('checkbox').first().click();
+  }
+  await captureScreen(page, 'outfit-builder');
+  await page
+    .getByRole('button', { name: /^Arrange/ })
+    .nth(1)
+    .click();
+  await captureScreen(page, 'outfit-builder-selection');
+  await pressButton(page, 'Move');
+  await pressButton(page, 'Move down');
+  await captureScreen(page, 'outfit-builder-move');
+
+  await pressButton(page, 'Next');
+  await page.getByRole('radio', { name: 'Work', exact: true }).click();
+  await captureScreen(page, 'outfit-builder-name');
+});
+
+test('outfit states', async ({ page, account }) => {
+  await page.route(`${API_URL}/sync*`, () => {});
+  await openApp(page, account, '/outfits');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, 'outfits-loading');
+  await page.unrouteAll();
+  await setOffline(page, true);
+  await page.reload();
+  await page.getByText('We couldn’t load your outfits').waitFor();
+  await captureScreen(page, 'outfits-offline');
+
+  await setOffline(page, false);
+  await page.getByText('No outfits yet').waitFor();
+  await captureScreen(page, 'outfits-empty');
+  await pressButton(page, 'Create an outfit');
+  await captureScreen(page, 'outfit-builder-no-items');
+});
