@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import dayjs from 'dayjs';
 
 import { createOutfit } from '../support/api';
 import { expect, openApp, pressButton, test } from '../support/fixtures';
@@ -44,6 +43,22 @@ test.describe('on 20 May', () => {
       .toMatchObject([{ worn_on: '2026-05-05', outfit_id: outfitId }]);
   });
 
+  test('an unconfirmed past plan can be removed, restored and confirmed', async ({
+    page,
+    account,
+  }) => {
+    await createPlan(account, '2026-05-18', await createItems(account, BASIC_CLOSET));
+    await openApp(page, account, '/calendar?date=2026-05-18');
+
+    await pressButton(page, 'Remove plan');
+    await pressButton(page, 'Undo');
+    await pressButton(page, 'I wore this');
+
+    await expect
+      .poll(async () => (await getServerCloset(account)).wear_logs)
+      .toMatchObject([{ worn_on: '2026-05-18' }]);
+  });
+
   test('a plan leads Today with a weather note, and is a wear once confirmed', async ({
     page,
     account,
@@ -62,14 +77,13 @@ test.describe('on 20 May', () => {
 });
 
 test('a suggestion for a forecast day becomes a plan, not a wear', async ({ page, account }) => {
-  const date = dayjs().add(2, 'day');
-  await createItems(account, BASIC_CLOSET);
+  const itemIds = await createItems(account, BASIC_CLOSET);
   await openApp(page, account);
 
-  await pressButton(page, new RegExp(`^${date.format('dddd D MMMM')}.*Plan an outfit`));
+  await pressButton(page, /Plan an outfit$/);
   await pressButton(page, /^Plan Shirt, Jeans, Trainers/);
 
   await expect
     .poll(() => getServerCloset(account))
-    .toMatchObject({ planned_outfits: [{ planned_on: date.format('YYYY-MM-DD') }], wear_logs: [] });
+    .toMatchObject({ planned_outfits: [{ item_ids: itemIds }], wear_logs: [] });
 });

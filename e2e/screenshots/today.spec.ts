@@ -17,13 +17,14 @@ test('suggestions', async ({ page }) => {
   await pressButton(page, 'Close');
   await expect(page.getByRole('dialog')).toBeHidden();
 
-  await page.getByRole('button', { name: 'Style this' }).scrollIntoViewIfNeeded();
+  await page.mouse.move(195, 300);
+  await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'today-week');
 
   // Offline, so that the wear stays on this device and the demo account is unchanged.
   await setOffline(page, true);
   await pressButton(page, 'Wear this');
-  await page.getByRole('region', { name: 'Weather' }).scrollIntoViewIfNeeded();
+  await page.mouse.wheel(0, -2000);
   await captureScreen(page, 'today-worn-offline');
 });
 
@@ -72,4 +73,11 @@ test('loading', async ({ page, account }) => {
   await openApp(page, account);
   await expect(page.getByRole('progressbar', { name: 'Loading outfits' })).toBeVisible();
   await captureScreen(page, 'today-loading');
+});
+
+test('a failed first sync', async ({ page, account }) => {
+  await page.route(`${API_URL}/sync*`, (route) => route.abort());
+  await openApp(page, account);
+  await expect(page.getByText('We couldn’t load your closet')).toBeVisible();
+  await captureScreen(page, 'today-sync-error');
 });

@@ -1,8 +1,8 @@
 import type { Category, Item } from '../api/generated';
+import { zOutfitCreate } from '../api/generated/zod.gen';
 import { getItemName } from './itemText';
 import { formatList } from './text';
 
-const MAX_OUTFIT_NAME_LENGTH = 40;
 const GARMENT_CATEGORIES: Category[] = ['dress', 'top', 'bottom'];
 
 /** Names an outfit after its main pieces, or after the first of them if that would be too long. */
@@ -12,5 +12,5 @@ export function suggestOutfitName(items: readonly Item[]): string {
   );
   const names = (garments.length > 0 ? garments : items).map(getItemName);
   const fullName = formatList(names);
-  return fullName.length <= MAX_OUTFIT_NAME_LENGTH ? fullName : names[0]!;
+  return zOutfitCreate.shape.name.safeParse(fullName).success ? fullName : names[0]!;
 }

@@ -53,6 +53,17 @@ describe('locking', () => {
     expect(outfits.map(({ itemIds }) => itemIds.includes(shoes.id))).toEqual([true, true, true]);
   });
 
+  it('yields when no outfit can contain the item', () => {
+    const dress = buildItem({ category: 'dress' });
+
+    const outfits = listSuggestions(
+      toggleItemLock(initialState, top, items),
+      buildContext([top, dress]),
+    );
+
+    expect(outfits.map(({ itemIds }) => itemIds)).toEqual([[dress.id]]);
+  });
+
   it('survives a change of occasion', () => {
     const state = selectOccasion(toggleItemLock(initialState, top, items), 'work');
 

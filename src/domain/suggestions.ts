@@ -73,9 +73,12 @@ export function listSuggestions(state: SuggestionState, context: SuggestionConte
   const isLockLost = findAvailableItems(context.items, state.lockedItemIds).some(({ id }) =>
     suggestions.every(({ itemIds }) => !itemIds.includes(id)),
   );
-  return isLockLost
-    ? buildSuggestions({ ...state, requiredItemIds: state.lockedItemIds }, context)
-    : suggestions;
+  if (!isLockLost) return suggestions;
+  const lockedSuggestions = buildSuggestions(
+    { ...state, requiredItemIds: state.lockedItemIds },
+    context,
+  );
+  return lockedSuggestions.length > 0 ? lockedSuggestions : suggestions;
 }
 
 /** Advances to outfits that keep the locked items and differ from `shownOutfits`. */

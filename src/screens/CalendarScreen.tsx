@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { z } from 'zod';
 
 import { DayPanel } from '../components/calendar/DayPanel';
 import { MonthGrid } from '../components/calendar/MonthGrid';
@@ -9,6 +10,7 @@ import { Button } from '../components/common/Button';
 import { NavigationHeader } from '../components/common/NavigationHeader';
 import { Screen } from '../components/common/Screen';
 import { ScreenContent } from '../components/common/ScreenContent';
+import { Skeleton } from '../components/common/Skeleton';
 import { useCalendarDays } from '../hooks/useCalendarDays';
 import { useToday } from '../hooks/useToday';
 import type { StackScreenProps } from '../navigation/types';
@@ -19,7 +21,10 @@ export function CalendarScreen({ route }: StackScreenProps<'Calendar'>): ReactEl
   const today = useToday();
   const days = useCalendarDays();
   const { initialSync, refresh } = useSyncStatus();
-  const [selectedDate, setSelectedDate] = useState(route.params?.date ?? today);
+  // A deep link can carry any text as its date.
+  const [selectedDate, setSelectedDate] = useState(() =>
+    z.iso.date().catch(today).parse(route.params?.date),
+  );
 
   return (
     <Screen>
@@ -48,17 +53,22 @@ export function CalendarScreen({ route }: StackScreenProps<'Calendar'>): ReactEl
           selectedDate={selectedDate}
           onSelect={setSelectedDate}
         />
-        <DayPanel
-          key={selectedDate}
-          date={selectedDate}
-          today={today}
-          day={days.get(selectedDate)}
-        />
+        {initialSync === 'pending' ? (
+          <Skeleton style={styles.skeleton} />
+        ) : (
+          <DayPanel
+            key={selectedDate}
+            date={selectedDate}
+            today={today}
+            day={days.get(selectedDate)}
+          />
+        )}
       </ScreenContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingTop: 0 },
+  content: { gap: spacing.xs, paddingTop: 0 },
+  skeleton: { height: 150, marginTop: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatDate, type LocalDate } from '../../domain/dates';
 import type { CalendarDay } from '../../domain/plannedOutfits';
@@ -28,6 +28,7 @@ export const DayCell = memo(function DayCell({
   const styles = useStyles();
   const wearCount = day?.wearLogs.length ?? 0;
   const record = day?.wearLogs[0] ?? day?.pendingPlan;
+  const isPlanned = record !== undefined && wearCount === 0;
   const labels = [
     formatDate(date, 'long'),
     isToday && 'today',
@@ -40,36 +41,37 @@ export const DayCell = memo(function DayCell({
       aria-checked={isSelected}
       accessibilityLabel={labels.filter(Boolean).join(', ')}
       onPress={() => onPress(date)}
-      style={styles.cell}
+      style={[styles.cell, isPlanned && styles.planned, isSelected && styles.selected]}
     >
-      <View style={[styles.number, isToday && styles.today]}>
-        <AppText
-          variant="caption"
-          color={isToday ? 'onAccent' : 'secondaryText'}
-          maxFontSizeMultiplier={1.5}
-        >
-          {Number(date.slice(8))}
-        </AppText>
-      </View>
-      <View style={styles.tile}>
-        {record && <RecordCollage record={record} />}
-        {record && wearCount === 0 && <View style={[styles.outline, styles.planned]} />}
-        {isSelected && <View style={[styles.outline, styles.selected]} />}
+      <View style={[styles.tile, isSelected && styles.selectedTile, record && styles.filledTile]}>
+        <View style={[styles.number, isToday && styles.today]}>
+          <AppText
+            variant="caption"
+            color={record || isToday ? 'onGarmentTile' : 'secondaryText'}
+            maxFontSizeMultiplier={1.5}
+          >
+            {Number(date.slice(8))}
+          </AppText>
+        </View>
+        <View style={styles.collage}>{record && <RecordCollage record={record} />}</View>
       </View>
     </Touchable>
   );
 });
 
 const useStyles = createStyles((colors) => ({
-  cell: { gap: 2, padding: 2 },
-  number: { alignSelf: 'center', paddingHorizontal: 6, borderRadius: radii.circle },
-  today: { backgroundColor: colors.accent },
+  cell: { padding: 1, borderWidth: 1.5, borderColor: colors.background, borderRadius: radii.tile },
+  planned: { borderStyle: 'dashed', borderColor: colors.accentText },
+  selected: { borderStyle: 'solid', borderColor: colors.text },
   tile: {
-    aspectRatio: CARD_ASPECT_RATIO,
-    borderRadius: radii.tile,
+    alignItems: 'center',
+    paddingVertical: 2,
+    borderRadius: radii.tag,
     backgroundColor: colors.surface,
   },
-  outline: { ...StyleSheet.absoluteFill, borderRadius: radii.tile },
-  planned: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.accentText },
-  selected: { borderWidth: 2, borderColor: colors.text },
+  selectedTile: { backgroundColor: colors.accentTint },
+  filledTile: { backgroundColor: colors.garmentTile },
+  number: { paddingHorizontal: 6, borderRadius: radii.circle },
+  today: { backgroundColor: colors.accent },
+  collage: { width: '84%', aspectRatio: CARD_ASPECT_RATIO },
 }));

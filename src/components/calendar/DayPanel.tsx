@@ -5,12 +5,10 @@ import { formatDate, type LocalDate } from '../../domain/dates';
 import type { CalendarDay } from '../../domain/plannedOutfits';
 import { formatTemperature } from '../../domain/units';
 import { describeWeatherCode } from '../../domain/weatherCodes';
-import { useLogWear, type Wear } from '../../hooks/useLogWear';
+import { useLogWear } from '../../hooks/useLogWear';
+import { usePlanOutfit } from '../../hooks/usePlanOutfit';
 import { useWeather } from '../../queries/weather';
-import { useServices } from '../../services/ServicesContext';
-import { useClosetActions } from '../../stores/closetHooks';
 import { useProfile } from '../../stores/sessionStore';
-import { showToast } from '../../stores/toastStore';
 import { Section } from '../common/Section';
 import { WeatherIcon } from '../today/WeatherIcon';
 import { OutfitSourceButtons } from './OutfitSourceButtons';
@@ -22,8 +20,7 @@ type Props = { date: LocalDate; today: LocalDate; day?: CalendarDay };
 
 /** The wears and plan of `date`. A future date takes a plan; any other takes wears. */
 export function DayPanel({ date, today, day }: Props): ReactElement {
-  const { haptics } = useServices();
-  const { createPlannedOutfit, deletePlannedOutfit } = useClosetActions();
+  const planOutfit = usePlanOutfit();
   const logWear = useLogWear();
   const unit = useProfile().temp_unit;
   const weather = useWeather().report?.weather;
@@ -37,20 +34,6 @@ export function DayPanel({ date, today, day }: Props): ReactElement {
     }
     return date === today ? getCurrentConditions(weather) : getForecastConditions(weather, date);
   }, [weather, date, today]);
-
-  function planOutfit({ itemIds, outfitId }: Wear): void {
-    const planId = createPlannedOutfit({
-      planned_on: date,
-      item_ids: itemIds,
-      outfit_id: outfitId,
-    });
-    haptics.playSelection();
-    showToast(`Planned for ${formatDate(date, 'short')}`, {
-      label: 'Undo',
-      // A new plan replaces the date's previous one, so creating that again undoes it.
-      onPress: () => (plan ? createPlannedOutfit(plan) : deletePlannedOutfit(planId)),
-    });
-  }
 
   function describeDay(): string | undefined {
     if (forecast) {
@@ -79,11 +62,11 @@ export function DayPanel({ date, today, day }: Props): ReactElement {
         <PlanSuggestions
           date={date}
           conditions={conditions}
-          onSelect={(itemIds) => planOutfit({ itemIds })}
+          onSelect={(itemIds) => planOutfit({ itemIds, date })}
         />
       )}
       {isFuture ? (
-        <OutfitSourceButtons verb="Plan" onSelect={planOutfit} />
+        <OutfitSourceButtons verb="Plan" onSelect={(wear) => planOutfit({ ...wear, date })} />
       ) : (
         <OutfitSourceButtons verb="Log" onSelect={(wear) => logWear({ ...wear, date })} />
       )}

@@ -1,11 +1,11 @@
 import { useCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { buildMonthGrid, getWeekdayLabels } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/dates';
 import type { CalendarDay } from '../../domain/plannedOutfits';
-import { spacing } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { DayCell } from './DayCell';
 
@@ -18,16 +18,22 @@ type Props = {
 };
 
 export function MonthGrid({ days, today, selectedDate, onSelect }: Props): ReactElement {
+  const isNarrow = useWindowDimensions().width < 7 * MIN_TOUCH_SIZE + 2 * spacing.gutter;
   const [calendar] = useCalendars();
   // expo-localization numbers the weekdays from 1 for Sunday.
   const firstWeekday = calendar.firstWeekday ? calendar.firstWeekday - 1 : undefined;
   return (
-    <View role="radiogroup" accessibilityLabel="Day" style={styles.grid}>
-      <View aria-hidden style={styles.week}>
+    <View
+      role="radiogroup"
+      accessibilityLabel="Day"
+      style={isNarrow ? styles.narrowGrid : styles.grid}
+    >
+      <View aria-hidden style={styles.weekdays}>
         {getWeekdayLabels(firstWeekday).map((label) => (
           <AppText
             key={label}
             variant="caption"
+            color="secondaryText"
             isCentered
             maxFontSizeMultiplier={1.5}
             style={styles.column}
@@ -58,8 +64,10 @@ export function MonthGrid({ days, today, selectedDate, onSelect }: Props): React
 }
 
 const styles = StyleSheet.create({
+  grid: { marginHorizontal: -2 },
   // Reaching into the gutter keeps each of the seven cells 44 wide on a 320-wide screen.
-  grid: { marginHorizontal: -(spacing.sm + 2), gap: 2 },
+  narrowGrid: { marginHorizontal: -(spacing.sm + 2) },
+  weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -2,15 +2,13 @@ import { xor } from 'es-toolkit';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { zWearLogCreate } from '../../api/generated/zod.gen';
 import { formatCount } from '../../domain/text';
 import type { Wear } from '../../hooks/useLogWear';
 import { spacing } from '../../styles/metrics';
 import { ItemPickerSheet } from '../closet/ItemPickerSheet';
 import { Button } from '../common/Button';
 import { OutfitPickerSheet } from '../outfit/OutfitPickerSheet';
-
-/** The server's limit for a wear log or a plan. */
-const MAX_ITEM_COUNT = 20;
 
 type Props = {
   verb: 'Log' | 'Plan';
@@ -23,7 +21,7 @@ export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
   const [openSheet, setOpenSheet] = useState<'outfit' | 'items' | null>(null);
   const [itemIds, setItemIds] = useState<string[]>([]);
   const selection = useRef<Wear | null>(null);
-  const isOverLimit = itemIds.length > MAX_ITEM_COUNT;
+  const isCountValid = zWearLogCreate.shape.item_ids.safeParse(itemIds).success;
 
   function closeWith(wear: Wear): void {
     selection.current = wear;
@@ -72,11 +70,11 @@ export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
         footer={
           <Button
             label={
-              isOverLimit
-                ? `Pick up to ${MAX_ITEM_COUNT} items`
-                : `${verb} ${formatCount(itemIds.length, 'item')}`
+              isCountValid || itemIds.length === 0
+                ? `${verb} ${formatCount(itemIds.length, 'item')}`
+                : 'Too many items for one outfit'
             }
-            isDisabled={itemIds.length === 0 || isOverLimit}
+            isDisabled={!isCountValid}
             onPress={() => closeWith({ itemIds })}
           />
         }

@@ -13,6 +13,9 @@ import { Touchable } from '../common/Touchable';
 import { OutfitCollage } from '../outfit/OutfitCollage';
 import { SaveOutfitButton } from './SaveOutfitButton';
 
+/** Keeps the actions visible on a 667-high screen. */
+const MIN_COLLAGE_HEIGHT = 180;
+
 type Props = {
   itemIds: string[];
   layout?: ItemPlacement[] | null;
@@ -84,13 +87,18 @@ export function OutfitPage({
 
 const useStyles = createStyles((colors) => ({
   page: {
-    flex: 1,
+    flexGrow: 1,
     gap: spacing.xs,
     padding: spacing.xs + 2,
     borderRadius: radii.sheet,
     backgroundColor: colors.garmentTile,
   },
-  collageArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  collageArea: {
+    flexGrow: 1,
+    minHeight: MIN_COLLAGE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   collage: { position: 'absolute' },
   item: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   lockBadge: { padding: 6, borderRadius: radii.circle, backgroundColor: colors.accent },

@@ -1,6 +1,6 @@
 import { clamp, minBy, range } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../styles/metrics';
@@ -9,8 +9,6 @@ import { Touchable } from '../common/Touchable';
 const PAGE_GAP = spacing.sm;
 /** Leaves room for the edge of a neighbouring page on both sides. */
 const PAGE_WIDTH_RATIO = 0.75;
-/** Keeps the actions on a 667-high screen. A page's captions grow with the font scale. */
-const MIN_HEIGHT = 210;
 
 type Props = {
   pages: ReactNode[];
@@ -22,7 +20,6 @@ type Props = {
 export function OutfitPager({ pages, activeIndex, onIndexChange }: Props): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
-  const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
 
   const pageWidth = pages.length > 1 ? width * PAGE_WIDTH_RATIO : width - 2 * spacing.gutter;
@@ -38,10 +35,7 @@ export function OutfitPager({ pages, activeIndex, onIndexChange }: Props): React
   }
 
   return (
-    <View
-      style={[styles.pager, { minHeight: MIN_HEIGHT * Math.max(fontScale, 1) }]}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View style={styles.pager} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
         <ScrollView
           ref={scrollViewRef}
@@ -52,7 +46,6 @@ export function OutfitPager({ pages, activeIndex, onIndexChange }: Props): React
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
           onScroll={(event) => onIndexChange(findNearestIndex(event.nativeEvent.contentOffset.x))}
-          style={StyleSheet.absoluteFill}
           contentContainerStyle={styles.pages}
         >
           {pages.map((page, index) => (
@@ -83,5 +76,5 @@ export function OutfitPager({ pages, activeIndex, onIndexChange }: Props): React
 const styles = StyleSheet.create({
   pager: { flexGrow: 1, marginHorizontal: -spacing.gutter },
   pages: { gap: PAGE_GAP, paddingHorizontal: spacing.gutter },
-  page: { flex: 1 },
+  page: { flexGrow: 1 },
 });

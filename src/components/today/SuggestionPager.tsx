@@ -42,7 +42,7 @@ export function SuggestionPager({ suggestions, onWorn }: Props): ReactElement {
     setIsSwapVisible(false);
   }
 
-  function renderPage(outfit: Suggestion): ReactElement {
+  function renderPage(outfit: Suggestion, index: number): ReactElement {
     const layer = itemsById.get(outfit.optionalOuterwearId ?? '');
     return (
       <OutfitPage
@@ -60,7 +60,12 @@ export function SuggestionPager({ suggestions, onWorn }: Props): ReactElement {
           />
         )}
         {!layer && !outfit.note && (
-          <AppText variant="caption" color="onGarmentTile" isCentered style={styles.hint}>
+          <AppText
+            variant="caption"
+            color="onGarmentTile"
+            isCentered
+            style={index === activeIndex ? styles.hint : styles.inactiveHint}
+          >
             Tap a piece to swap or lock it
           </AppText>
         )}
@@ -107,4 +112,6 @@ export function SuggestionPager({ suggestions, onWorn }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   hint: { opacity: 0.75 },
+  // Invisible but laid out, so that a collage keeps its size as it scrolls in.
+  inactiveHint: { opacity: 0 },
 });

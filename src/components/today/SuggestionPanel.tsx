@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { CONNECTION_MESSAGE } from '../../api/errorMessages';
 import type { LocalDate } from '../../domain/dates';
 import { findClosetGap } from '../../domain/recommendation';
 import { requireItems } from '../../domain/suggestions';
@@ -8,8 +7,8 @@ import type { WeatherState } from '../../queries/weather';
 import { useItems, useSyncStatus } from '../../stores/closetHooks';
 import { useSuggestionState } from '../../stores/suggestionStore';
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
+import { SyncErrorState } from '../sync/SyncErrorState';
 import { ClosetGapState } from './ClosetGapState';
 import { SetCityCard } from './SetCityCard';
 import { SuggestedOutfits } from './SuggestedOutfits';
@@ -21,7 +20,7 @@ type Props = { date: LocalDate; weatherState: WeatherState; onWorn: () => void }
 /** The weather with its suggested outfits, or whatever the user must do to get them. */
 export function SuggestionPanel({ date, weatherState, onWorn }: Props): ReactElement {
   const items = useItems();
-  const { initialSync, refresh } = useSyncStatus();
+  const { initialSync } = useSyncStatus();
   const [state, setState] = useSuggestionState(date);
   const { requiredItemIds } = state;
   const gap = useMemo(() => findClosetGap(items, requiredItemIds), [items, requiredItemIds]);
@@ -41,14 +40,7 @@ export function SuggestionPanel({ date, weatherState, onWorn }: Props): ReactEle
 
   function renderOutfits(): ReactElement {
     if (gap && initialSync === 'failed') {
-      return (
-        <EmptyState
-          illustration="offline"
-          title="We couldn’t load your closet"
-          message={CONNECTION_MESSAGE}
-          action={{ label: 'Retry', icon: 'refresh', onPress: refresh }}
-        />
-      );
+      return <SyncErrorState title="We couldn’t load your closet" />;
     }
     if (gap && initialSync === 'complete') {
       return (

@@ -38,7 +38,7 @@ export function TodayLayout({ scrollViewRef, main, onRefresh, children }: Props)
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1 },
+  viewport: { flex: 1, marginTop: spacing.xs },
   content: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg,
   },
-  main: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  main: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -1,0 +1,63 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { ServicesContext } from '../../services/ServicesContext';
+import type { DateTimeInputProps, ReminderTime, Services } from '../../services/types';
+import { ReminderSettings } from './ReminderSettings';
+
+function renderSettings({ time = null as ReminderTime | null, isPermitted = true }) {
+  const device = { time };
+  const openSystemSettings = jest.fn();
+  const services = {
+    reminders: {
+      getReminderTime: async () => device.time,
+      scheduleReminder: async (nextTime: ReminderTime) => {
+        device.time = isPermitted ? nextTime : null;
+        return isPermitted;
+      },
+      cancelReminder: async () => (device.time = null),
+    },
+    dialogs: { requestConfirmation: async () => true, openSystemSettings },
+    DateTimeInput: (props: DateTimeInputProps) => (
+      <View accessibilityLabel={props.label} {...props} />
+    ),
+  };
+  const options = { gcTime: Infinity };
+  render(
+    <ServicesContext value={services as unknown as Services}>
+      <QueryClientProvider
+        client={new QueryClient({ defaultOptions: { queries: options, mutations: options } })}
+      >
+        <ReminderSettings />
+      </QueryClientProvider>
+    </ServicesContext>,
+  );
+  return { device, openSystemSettings };
+}
+
+it('reschedules the reminder at the chosen time', async () => {
+  const { device } = renderSettings({ time: { hour: 7, minute: 30 } });
+
+  fireEvent(await screen.findByLabelText('Reminder time'), 'change', new Date(2000, 0, 1, 6, 45));
+
+  await waitFor(() => expect(device.time).toEqual({ hour: 6, minute: 45 }));
+});
+
+it('cancels the reminder when it is switched off', async () => {
+  const { device } = renderSettings({ time: { hour: 7, minute: 30 } });
+  await screen.findByLabelText('Reminder time');
+
+  fireEvent(screen.getByRole('switch'), 'valueChange', false);
+
+  await waitFor(() => expect(device.time).toBeNull());
+});
+
+it('offers the system settings and stays off when notifications are denied', async () => {
+  const { openSystemSettings } = renderSettings({ isPermitted: false });
+
+  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+
+  await waitFor(() => expect(openSystemSettings).toHaveBeenCalled());
+  await waitFor(() => expect(screen.getByRole('switch')).not.toBeChecked());
+});
