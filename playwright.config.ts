@@ -20,7 +20,8 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: getChromiumPath() },
+    // Phones draw text without hinting, which would change the spacing of letters.
+    launchOptions: { executablePath: getChromiumPath(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'sync', testDir: 'e2e/sync' },

@@ -21,7 +21,7 @@ test('a unit that cannot be saved reverts', async ({ page, account }) => {
 
   await page.getByRole('radio', { name: '°F' }).click();
 
-  await expect(page.getByText('Check your connection')).toBeVisible();
+  await expect(page.getByRole('status')).toHaveText('Check your connection');
   await expect(page.getByRole('radio', { name: '°C' })).toBeChecked();
 });
 

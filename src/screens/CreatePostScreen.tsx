@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { NavigationHeader } from '../components/common/NavigationHeader';
 import { Screen } from '../components/common/Screen';
+import { FittingPostForm } from '../components/feed/FittingPostForm';
 import { OutfitPostForm } from '../components/feed/OutfitPostForm';
 import type { StackScreenProps } from '../navigation/types';
 
@@ -11,7 +12,11 @@ export function CreatePostScreen({
   return (
     <Screen isModal>
       <NavigationHeader isModal title="New post" />
-      {'outfitId' in params && <OutfitPostForm outfitId={params.outfitId} />}
+      {'outfitId' in params ? (
+        <OutfitPostForm outfitId={params.outfitId} />
+      ) : (
+        <FittingPostForm fittingId={params.fittingId} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
+import logins from '../../dev/demo/logins.json';
+import { fillField } from '../support/accountSteps';
+import { getDemoAccount } from '../support/api';
+import { captureScreen } from '../support/capture';
+import { API_URL } from '../support/environment';
+import { expect, openApp, pressButton, setOffline, test } from '../support/fixtures';
+
+test('feed and post', async ({ page }) => {
+  await openApp(page, await getDemoAccount(), '/feed');
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await captureScreen(page, 'feed');
+
+  await page.mouse.click(100, 300);
+  await captureScreen(page, 'post');
+
+  await pressButton(page, 'Report or hide');
+  await pressButton(page, 'Report');
+  await captureScreen(page, 'post-report');
+});
+
+test('new post', async ({ page }) => {
+  await openApp(page, await getDemoAccount(), '/feed');
+  await pressButton(page, 'New post');
+  await captureScreen(page, 'post-outfit-picker');
+
+  await pressButton(page, /\d items$/);
+  await fillField(page, 'Caption', 'Layers for a cold commute');
+  await captureScreen(page, 'post-form');
+});
+
+test('feed states', async ({ page, account }) => {
+  await openApp(page, account, '/feed?styleTag=evening');
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await captureScreen(page, 'feed-empty');
+
+  await page.route(`${API_URL}/posts*`, () => {});
+  await page.reload();
+  await captureScreen(page, 'feed-loading');
+
+  await page.route(`${API_URL}/posts*`, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await captureScreen(page, 'feed-error');
+
+  await setOffline(page, true);
+  await captureScreen(page, 'feed-offline');
+});
+
+test('missing post', async ({ page, account }) => {
+  await openApp(page, account, `/posts/${randomUUID()}`);
+  await captureScreen(page, 'post-missing');
+});
+
+test('profile', async ({ page, account }) => {
+  await openApp(page, await getDemoAccount(), '/profile');
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await captureScreen(page, 'profile');
+
+  await openApp(page, account, '/profile');
+  await captureScreen(page, 'profile-empty');
+});
+
+test('moderation', async ({ page }) => {
+  await openApp(page, await getDemoAccount(logins.emails.moderator), '/profile');
+  await pressButton(page, 'Moderation');
+  await captureScreen(page, 'moderation');
+});
