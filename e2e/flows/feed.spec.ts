@@ -34,7 +34,7 @@ test('posting a try-on asks for confirmation first', async ({ page, account }) =
   await callApi('PUT', '/dev/fitting', { body: { mode: 'succeed', delay_seconds: 0 } });
   await callApi('POST', '/ai/fitting', { account, body: { item_id: await createItem(account) } });
   await openApp(page, account, '/try-on');
-  await pressButton(page, /^Try-on of/);
+  await pressButton(page, /^Blue shirt, /);
   await pressButton(page, /^Post/);
   await fillField(page, 'Caption', caption);
 

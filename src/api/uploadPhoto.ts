@@ -6,7 +6,7 @@ const UPLOAD_TIMEOUT_MS = 30_000;
 
 type UploadOptions = {
   files: Pick<FileService, 'createUploadPart'>;
-  /** The URI of a JPEG from `PhotoService.compressPhoto`. */
+  /** The URI of a photo from `PhotoService.compressPhoto`. */
   uri: string;
   purpose: MediaPurpose;
   /** Receives the uploaded fraction, from 0 to 1. */

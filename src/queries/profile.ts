@@ -5,6 +5,7 @@ import { getProfile, type ProfileUpdate, updateProfile } from '../api/generated'
 import { uploadPhoto } from '../api/uploadPhoto';
 import { useServices } from '../services/ServicesContext';
 import { setProfile } from '../stores/sessionStore';
+import { clearBodyPhotoCopies } from './fittings';
 import { queryClient } from './queryClient';
 
 const PROFILE_KEY = ['profile'];
@@ -53,6 +54,9 @@ export function useSetProfilePhoto(
         ? await uploadPhoto({ files, uri: await photos.compressPhoto(uri), purpose })
         : null;
       await saveProfile({ [PHOTO_FIELDS[purpose]]: upload?.path ?? null });
+      if (purpose === 'body' && uri === null) {
+        await clearBodyPhotoCopies();
+      }
     },
   });
 }

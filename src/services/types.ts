@@ -29,7 +29,7 @@ export type FileService = {
   deleteFile(path: string): Promise<void>;
   /** Does nothing if `directoryPath` does not exist. */
   deleteDirectory(directoryPath: string): Promise<void>;
-  /** Returns the `FormData` value for the JPEG at `uri`. */
+  /** Returns the `FormData` value for the photo at `uri`. */
   createUploadPart(uri: string): Promise<Blob>;
 };
 
@@ -39,7 +39,7 @@ export type PhotoService = {
   requestCameraPermission(): Promise<boolean>;
   /** Returns null if the user cancels. */
   takePhoto(): Promise<string | null>;
-  /** Returns the URI of a JPEG copy with a long edge of at most 1600 px. */
+  /** Returns the URI of a compressed copy with a long edge of at most 1600 px. */
   compressPhoto(uri: string): Promise<string>;
   /** Returns the URI of a JPEG copy of the local file, rotated 90° clockwise. */
   rotatePhoto(uri: string): Promise<string>;

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { CARD_ASPECT_RATIO, spacing } from '../../styles/metrics';
-import { EntryCountContext, GridCell } from './GridCell';
+import { RecyclingList } from './RecyclingList';
 import { Skeleton } from './Skeleton';
 
 const CELL_PADDING = spacing.md / 2;
@@ -54,11 +54,6 @@ export function Grid<Entry extends { id: string }>({
   const { minColumnCount, maxCellWidth, aspectRatio } = LAYOUTS[layout];
   const columnCount = Math.max(minColumnCount, Math.floor(width / maxCellWidth));
   const listRef = useRef<FlashListRef<Entry>>(null);
-  const entryCountRef = useRef(0);
-
-  useLayoutEffect(() => {
-    entryCountRef.current = props.data?.length ?? 0;
-  }, [props.data]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -75,34 +70,31 @@ export function Grid<Entry extends { id: string }>({
   );
 
   return (
-    <EntryCountContext value={entryCountRef}>
-      <FlashList
-        key={columnCount}
-        ref={listRef}
-        numColumns={columnCount}
-        CellRendererComponent={GridCell}
-        overrideItemLayout={(cell, entry) => {
-          cell.span = isFullWidth?.(entry) ? columnCount : 1;
-        }}
-        keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => <View style={styles.cell}>{renderEntry(item)}</View>}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={footer}
-        ListEmptyComponent={isLoading ? skeleton : emptyState}
-        // The default would keep the scroll anchored to an old row, hiding entries added above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={{
-          flexGrow: 1,
-          paddingHorizontal: EDGE_PADDING,
-          paddingBottom: bottomPadding + bottomInset,
-        }}
-        {...props}
-      />
-    </EntryCountContext>
+    <RecyclingList
+      key={columnCount}
+      ref={listRef}
+      numColumns={columnCount}
+      overrideItemLayout={(cell, entry) => {
+        cell.span = isFullWidth?.(entry) ? columnCount : 1;
+      }}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item }) => <View style={styles.cell}>{renderEntry(item)}</View>}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={isLoading ? skeleton : emptyState}
+      // The default would keep the scroll anchored to an old row, hiding entries added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: EDGE_PADDING,
+        paddingBottom: bottomPadding + bottomInset,
+      }}
+      {...props}
+    />
   );
 }
 

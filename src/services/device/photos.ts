@@ -4,11 +4,12 @@ import * as ImagePicker from 'expo-image-picker';
 import type { PhotoService } from '../types';
 
 const MAX_EDGE_PIXELS = 1600;
-const JPEG_QUALITY = 0.8;
+const QUALITY = 0.8;
+const TRANSPARENCY_EXTENSIONS = /\.(png|webp|gif|avif)$/i;
 
 /** Saves `image` and frees its bitmap, which would otherwise wait for garbage collection. */
-async function saveJpeg(image: ImageRef): Promise<string> {
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+async function saveImage(image: ImageRef, format = SaveFormat.JPEG): Promise<string> {
+  const { uri } = await image.saveAsync({ format, compress: QUALITY });
   image.release();
   return uri;
 }
@@ -40,13 +41,15 @@ export const photos: PhotoService = {
     if (Math.max(width, height) > MAX_EDGE_PIXELS) {
       context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
     }
-    const compressedUri = await saveJpeg(await context.renderAsync());
+    // JPEG would turn transparent pixels black. The server puts a transparent WebP on white.
+    const format = TRANSPARENCY_EXTENSIONS.test(uri) ? SaveFormat.WEBP : SaveFormat.JPEG;
+    const compressedUri = await saveImage(await context.renderAsync(), format);
     original.release();
     context.release();
     return compressedUri;
   },
 
   async rotatePhoto(uri) {
-    return saveJpeg(await ImageManipulator.manipulate(uri).rotate(90).renderAsync());
+    return saveImage(await ImageManipulator.manipulate(uri).rotate(90).renderAsync());
   },
 };
