@@ -110,12 +110,12 @@ test('an item dragged past the edge is saved on the canvas', async ({ page, acco
   const { itemIds } = await openOutfit(page, account);
   await pressButton(page, 'Edit');
 
-  await moveTouches(page, [{ ...(await getCenter(page, 'Shirt')), deltaX: 260, deltaY: 0 }]);
+  await moveTouches(page, [{ ...(await getCenter(page, 'Shirt')), deltaX: 0, deltaY: 500 }]);
   await saveOutfit(page);
 
   expect(await fetchPlacement(account, itemIds[0]!)).toMatchObject({
-    x: 0.95,
-    y: expect.closeTo(0.3),
+    x: expect.closeTo(0.315),
+    y: 0.95,
   });
 });
 

@@ -1,4 +1,4 @@
-import { getDemoAccount } from '../support/api';
+import { createItem, createOutfit, getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { openApp, pressButton, setOffline, test } from '../support/fixtures';
@@ -58,4 +58,25 @@ test('outfit states', async ({ page, account }) => {
   await captureScreen(page, 'outfits-empty');
   await pressButton(page, 'Create an outfit');
   await captureScreen(page, 'outfit-builder-no-items');
+});
+
+test('an outfit of uncut photos with long names', async ({ page, account }) => {
+  const name = 'Hand-finished Donegal fisherman’s jumper';
+  const itemIds = await Promise.all([
+    createItem(account, { name, drawing: 'garments/cream-cable-knit', is_unavailable: true }),
+    createItem(account, { name, drawing: 'garments/indigo-jeans', category: 'bottom' }),
+    createItem(account, { name, drawing: 'garments/tan-sandals', category: 'shoes' }),
+  ]);
+  const outfitId = await createOutfit(account, itemIds, 'Sunday lunch at the coast in late autumn');
+  await openApp(page, account, `/outfits/${outfitId}`);
+  await page.getByText('Times worn').waitFor();
+  await captureScreen(page, 'outfit-detail-long-name');
+
+  await pressButton(page, 'Edit');
+  await page
+    .getByRole('button', { name: /^Arrange/ })
+    .first()
+    .click();
+  await page.getByRole('radio', { name: 'Dresses' }).click();
+  await captureScreen(page, 'outfit-builder-empty-slot');
 });
