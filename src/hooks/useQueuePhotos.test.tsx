@@ -1,7 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 
 import { ServicesContext } from '../services/ServicesContext';
 import { ImportQueueContext } from '../stores/importHooks';
+import { useToastStore } from '../stores/toastStore';
 import { useQueuePhotos } from './useQueuePhotos';
 
 function renderQueuePhotos(photos, dialogs = {}) {
@@ -12,6 +14,16 @@ function renderQueuePhotos(photos, dialogs = {}) {
   );
   return renderHook(useQueuePhotos, { wrapper }).result.current;
 }
+
+beforeEach(() => onlineManager.setOnline(true));
+
+it('says offline that adding needs a connection', async () => {
+  onlineManager.setOnline(false);
+
+  await renderQueuePhotos({})('library');
+
+  expect(useToastStore.getState().toast.message).toMatch(/^Adding items needs a connection/);
+});
 
 it('reopens the camera until the user cancels', async () => {
   const shots = ['first.jpg', 'second.jpg', null];

@@ -34,7 +34,7 @@ export function ClosetNotice({ view }: Props): ReactElement | null {
       />
     );
   }
-  if (unavailableItems.length === 0) {
+  if (unavailableItems.length === 0 || view.options.query !== '') {
     return null;
   }
   return (

@@ -12,6 +12,9 @@ type Props = { drafts: readonly ItemDraft[] };
 
 function describeReadiness(drafts: readonly ItemDraft[]): string {
   const readyCount = drafts.filter(isDraftReady).length;
+  if (readyCount === 0) {
+    return 'Nothing is ready to save yet.';
+  }
   return readyCount === drafts.length
     ? `${readyCount} ready. Tap a photo to correct it.`
     : `${readyCount} of ${drafts.length} ready. The rest stay in review.`;

@@ -1,5 +1,4 @@
 import { getDraftValues, isDraftPending, type ItemDraft } from '../../domain/itemDraft';
-import { CATEGORY_LABELS } from '../../domain/options';
 import { formatCount } from '../../domain/text';
 
 export function describeImport(drafts: readonly ItemDraft[], isOnline: boolean): string {
@@ -13,8 +12,7 @@ export function describeImport(drafts: readonly ItemDraft[], isOnline: boolean):
 }
 
 export function getDraftName(draft: ItemDraft): string {
-  const { name, category } = getDraftValues(draft);
-  return name.trim() || (category ? CATEGORY_LABELS[category].singular : 'New item');
+  return getDraftValues(draft).name.trim() || 'New item';
 }
 
 /** Returns why a draft needs the user's attention, or null if it does not. */
