@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -14,6 +13,7 @@ import { ItemTile } from '../closet/ItemTile';
 import { AppText } from '../common/AppText';
 import { ChipGroup } from '../common/ChipGroup';
 import { IconButton } from '../common/IconButton';
+import { RecyclingList } from '../common/RecyclingList';
 
 const MAX_TILE_SIZE = 100;
 const TILE_HEIGHT_FRACTION = 0.125;
@@ -55,7 +55,7 @@ export function SlotPicker({ selectedItems, onToggle }: Props): ReactElement {
       </View>
       <View style={{ height: tileSize }}>
         {slotItems.length > 0 ? (
-          <FlashList
+          <RecyclingList
             key={category}
             horizontal
             data={slotItems}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -14,6 +14,7 @@ import { useCachedWeather } from '../../queries/weather';
 import { useItems, useSyncStatus, useWearLogs } from '../../stores/closetHooks';
 import { useProfile } from '../../stores/sessionStore';
 import { MAX_CONTENT_WIDTH, spacing } from '../../styles/metrics';
+import { RecyclingList } from '../common/RecyclingList';
 import { StatisticsOverview } from './StatisticsOverview';
 import { UnwornItemRow } from './UnwornItemRow';
 
@@ -48,7 +49,7 @@ export function StatisticsList(): ReactElement {
 
   return (
     <View style={styles.column}>
-      <FlashList
+      <RecyclingList
         {...refreshProps}
         ref={listRef}
         data={statistics.unwornItems}
