@@ -97,3 +97,11 @@ test('import problems', async ({ page, account }) => {
   await pressButton(page, 'Back');
   await captureScreen(page, 'closet-import-notice');
 });
+
+test('item picker', async ({ page }) => {
+  await openApp(page, await getDemoAccount(), '/try-on');
+  await pressButton(page, 'Choose clothes');
+  await pressButton(page, 'Mix and match');
+  await getControl(page, 'checkbox', 'Yellow rain jacket').click();
+  await captureScreen(page, 'item-picker');
+});
