@@ -55,7 +55,7 @@ export function OutfitPage({
         <View style={StyleSheet.absoluteFill}>{image}</View>
         {isLocked && (
           <View style={styles.lockBadge}>
-            <Icon name="lock" size={14} color="onAccent" />
+            <Icon name="lock" size={12} color="onAccent" />
           </View>
         )}
       </Touchable>
@@ -101,7 +101,7 @@ const useStyles = createStyles((colors) => ({
   },
   collage: { position: 'absolute' },
   item: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  lockBadge: { padding: 6, borderRadius: radii.circle, backgroundColor: colors.accent },
+  lockBadge: { padding: spacing.xs, borderRadius: radii.circle, backgroundColor: colors.accent },
   saveButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   note: { backgroundColor: colors.background },
 }));

@@ -48,7 +48,7 @@ it('cancels the reminder when it is switched off', async () => {
   const { device } = renderSettings({ time: { hour: 7, minute: 30 } });
   await screen.findByLabelText('Reminder time');
 
-  fireEvent(screen.getByRole('switch'), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Morning reminder'), 'valueChange', false);
 
   await waitFor(() => expect(device.time).toBeNull());
 });
@@ -56,8 +56,8 @@ it('cancels the reminder when it is switched off', async () => {
 it('offers the system settings and stays off when notifications are denied', async () => {
   const { openSystemSettings } = renderSettings({ isPermitted: false });
 
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Morning reminder'), 'valueChange', true);
 
   await waitFor(() => expect(openSystemSettings).toHaveBeenCalled());
-  await waitFor(() => expect(screen.getByRole('switch')).not.toBeChecked());
+  await waitFor(() => expect(screen.queryByLabelText('Reminder time')).toBeNull());
 });

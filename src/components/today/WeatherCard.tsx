@@ -19,6 +19,7 @@ export function WeatherCard({ report }: Props): ReactElement {
   const styles = useStyles();
   const unit = useProfile().temp_unit;
   const { weather } = report;
+  const feelsLike = formatTemperature(weather.feels_c, unit);
   const high = formatTemperature(weather.max_c, unit);
   const low = formatTemperature(weather.min_c, unit);
   const wind = formatWindSpeed(weather.wind_kmh, unit);
@@ -29,8 +30,7 @@ export function WeatherCard({ report }: Props): ReactElement {
         <AppText variant="display">{formatTemperature(weather.temp_c, unit)}</AppText>
         <View style={styles.details}>
           <AppText variant="labelBold">
-            {describeWeatherCode(weather.code).label}, feels like{' '}
-            {formatTemperature(weather.feels_c, unit)}
+            {describeWeatherCode(weather.code).label}, feels&nbsp;like&nbsp;{feelsLike}
           </AppText>
           <View style={styles.metrics}>
             <WeatherMetric
