@@ -5,6 +5,7 @@ import {
   addBodyPhoto,
   createFitting,
   disableImageModel,
+  getServerFittings,
   openFittingTab,
   setFittingMode,
 } from '../support/fittingSteps';
@@ -93,11 +94,17 @@ test('the daily limit and the history', async ({ page, account }) => {
   for (let index = 0; index < 9; index++) {
     await createFitting(account, itemIds);
   }
+  await expect.poll(async () => (await getServerFittings(account)).items[0]?.status).toBe('done');
   await setFittingMode('fail');
   await createFitting(account, itemIds);
   await openFittingTab(page, account, itemIds);
   await expect(page.getByText('Daily limit reached')).toBeVisible();
   await captureScreen(page, 'fitting-limit');
+  await page
+    .getByRole('button', { name: /Today$/ })
+    .nth(2)
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'fitting-history');
 
   await setOffline(page, true);
   await page.reload();

@@ -8,11 +8,11 @@ type Slot = { layer: number; x: number; top: number; width: number; height: numb
 
 /** For a person who faces the camera and fills the height of the photo. */
 const SLOTS: Record<Category, Slot> = {
-  shoes: { layer: 1, x: 0.5, top: 0.8, width: 0.24, height: 0.175 },
+  shoes: { layer: 1, x: 0.515, top: 0.8, width: 0.24, height: 0.175 },
   bottom: { layer: 0, x: 0.5, top: 0.41, width: 0.32, height: 0.52 },
-  dress: { layer: 2, x: 0.5, top: 0.19, width: 0.47, height: 0.6 },
-  top: { layer: 3, x: 0.5, top: 0.185, width: 0.47, height: 0.38 },
-  outerwear: { layer: 4, x: 0.5, top: 0.17, width: 0.5, height: 0.58 },
+  dress: { layer: 2, x: 0.5, top: 0.18, width: 0.47, height: 0.6 },
+  top: { layer: 3, x: 0.5, top: 0.168, width: 0.48, height: 0.39 },
+  outerwear: { layer: 4, x: 0.5, top: 0.158, width: 0.5, height: 0.58 },
   bag: { layer: 5, x: 0.73, top: 0.55, width: 0.22, height: 0.22 },
   // A hat, a scarf and a watch share this category, so accessories start beside the body.
   accessory: { layer: 6, x: 0.13, top: 0.04, width: 0.18, height: 0.135 },

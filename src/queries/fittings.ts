@@ -25,6 +25,8 @@ import { queryClient } from './queryClient';
 const FITTINGS_KEY = ['fittings'];
 const HISTORY_KEY = [...FITTINGS_KEY, 'history'];
 const DETAILS_KEY = [...FITTINGS_KEY, 'detail'];
+/** A socket can die without closing, so a pending fitting is always polled at least this often. */
+const SLOW_POLL_INTERVAL_MS = 15_000;
 
 type HistoryPages = InfiniteData<FittingPage>;
 
@@ -77,7 +79,7 @@ async function fetchHistoryPage(
   signal: AbortSignal,
 ): Promise<FittingPage> {
   const { data: page } = await listFittings({ query: { cursor }, signal });
-  // A fitting is polled only while the history shows it as pending, so its query ends here too.
+  // Events stop once the history shows nothing pending, so each fitting's query must follow now.
   for (const fitting of page.items.filter(({ status }) => status !== 'pending')) {
     queryClient.setQueryData<Fitting>([...DETAILS_KEY, fitting.id], (cached) => cached && fitting);
   }
@@ -124,13 +126,16 @@ export function useFittingHistory(): UseInfiniteQueryResult<FittingHistory> {
   });
 }
 
-/** Starts from the history's copy of the fitting, and keeps that copy current. */
-export function useFitting(fittingId: string, refetchInterval?: number): UseQueryResult<Fitting> {
+/** Starts from the history's copy of the fitting, and polls while it is pending. */
+export function useFitting(
+  fittingId: string,
+  pollIntervalMs = SLOW_POLL_INTERVAL_MS,
+): UseQueryResult<Fitting> {
   return useQuery({
     queryKey: [...DETAILS_KEY, fittingId],
     queryFn: ({ signal }) => fetchFitting(fittingId, signal),
     initialData: () => findInHistory(fittingId),
-    refetchInterval,
+    refetchInterval: ({ state }) => state.data?.status === 'pending' && pollIntervalMs,
   });
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, type View } from 'react-native';
 
 import { getMediaSource } from '../api/client';
 import type { ItemPlacement } from '../api/generated';
+import { AppText } from '../components/common/AppText';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { NavigationHeader } from '../components/common/NavigationHeader';
@@ -38,12 +39,23 @@ export function FittingOverlayScreen({ route }: StackScreenProps<'FittingOverlay
   return (
     <Screen>
       <NavigationHeader isModal title="Quick preview" />
+      <AppText
+        variant="small"
+        color="secondaryText"
+        isCentered
+        maxFontSizeMultiplier={1.3}
+        style={styles.notice}
+      >
+        {items.every((item) => item.use_cutout)
+          ? 'Your own pictures, layered. No AI, no limit.'
+          : 'Pieces without a cutout keep their background.'}
+      </AppText>
       {photo.hasFailed && (
         <Banner
           tone="error"
           message="We couldn’t load your photo."
           action={{ label: 'Retry', onPress: photo.retry }}
-          style={styles.banner}
+          style={styles.notice}
         />
       )}
       <CollageEditor
@@ -81,5 +93,5 @@ export function FittingOverlayScreen({ route }: StackScreenProps<'FittingOverlay
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Fitting } from '../api/generated';
 import { AppText } from '../components/common/AppText';
-import { EmptyState } from '../components/common/EmptyState';
-import { ErrorState } from '../components/common/ErrorState';
 import { Grid } from '../components/common/Grid';
 import { Screen } from '../components/common/Screen';
 import { TabHeader } from '../components/common/TabHeader';
 import { FittingCard } from '../components/fitting/FittingCard';
 import { FittingForm } from '../components/fitting/FittingForm';
+import { FittingHistoryPlaceholder } from '../components/fitting/FittingHistoryPlaceholder';
 import { FittingStatusUpdates } from '../components/fitting/FittingStatusUpdates';
 import { useFittingNotices } from '../components/fitting/useFittingNotices';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -26,7 +25,7 @@ export function FittingScreen({ navigation, route }: TabScreenProps<'Fitting'>):
   const { refetch } = history;
   const fittings = history.data?.items ?? NO_FITTINGS;
   const refreshProps = usePullToRefresh(refetch);
-  const hasHistorySection = fittings.length > 0 || history.data?.is_available !== false;
+  const isAvailable = history.data?.is_available ?? true;
   useFittingNotices(fittings);
   // Another device may have used tries or added results.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -38,17 +37,12 @@ export function FittingScreen({ navigation, route }: TabScreenProps<'Fitting'>):
         outfitId={route.params?.outfitId}
         onChange={(selection) => navigation.setParams(selection)}
       />
-      {hasHistorySection && (
+      {(isAvailable || fittings.length > 0) && (
         <AppText role="heading" variant="section" style={styles.historyTitle}>
           Recent results
         </AppText>
       )}
     </View>
-  );
-  const emptyState = history.isError ? (
-    <ErrorState title="We couldn’t load your results" error={history.error} onRetry={refetch} />
-  ) : (
-    <EmptyState illustration="fitting" title="Your try-ons will appear here" />
   );
 
   return (
@@ -58,7 +52,13 @@ export function FittingScreen({ navigation, route }: TabScreenProps<'Fitting'>):
         layout="card"
         data={fittings}
         header={header}
-        emptyState={hasHistorySection ? emptyState : undefined}
+        emptyState={
+          <FittingHistoryPlaceholder
+            hasFailed={history.isError}
+            isAvailable={isAvailable}
+            onRetry={refetch}
+          />
+        }
         isLoading={history.isPending}
         onEndReached={() => {
           if (history.hasNextPage && !history.isFetching) {

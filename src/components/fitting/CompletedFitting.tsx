@@ -96,8 +96,8 @@ export function CompletedFitting({ fitting, resultUrl, onRegenerated }: Props): 
           onChange={setViewMode}
         />
       )}
-      <FittingItemRow items={items} />
       <RepeatFittingButton fitting={fitting} onStarted={onRegenerated} />
+      <FittingItemRow items={items} />
     </ScreenContent>
   );
 }

@@ -2,25 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getErrorCodeMessage } from '../../api/errorMessages';
 import type { Item, Outfit } from '../../api/generated';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useProfile } from '../../stores/sessionStore';
 import { spacing } from '../../styles/metrics';
-import { ProfilePhotoEditor } from '../account/ProfilePhotoEditor';
+import { textStyles } from '../../styles/typography';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { useStartFitting } from './useStartFitting';
 
-type Props = { items: Item[]; outfit: Outfit | undefined; onChooseClothes: () => void };
+type Props = {
+  items: Item[];
+  outfit: Outfit | undefined;
+  isSavingPhoto: boolean;
+  onAddPhoto: () => void;
+  onChooseClothes: () => void;
+};
 
 /** Generate and Quick preview. While an input is missing, both open the picker for it. */
-export function FittingActions({ items, outfit, onChooseClothes }: Props): ReactElement {
+export function FittingActions(props: Props): ReactElement {
+  const { items, outfit, isSavingPhoto, onAddPhoto, onChooseClothes } = props;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const hasBodyPhoto = useProfile().body_photo_url !== null;
   const { startFitting, isStarting, isAvailable, isLimitReached, quotaText } = useStartFitting();
   const canGenerate = isAvailable && isOnline && !isLimitReached;
+  const hasInputs = hasBodyPhoto && items.length > 0;
+  const openMissingInput = hasBodyPhoto ? onChooseClothes : onAddPhoto;
 
   async function generateFitting(): Promise<void> {
     const fitting = await startFitting(items, outfit);
@@ -35,53 +45,45 @@ export function FittingActions({ items, outfit, onChooseClothes }: Props): React
 
   function renderStatus(): ReactElement {
     if (!isAvailable) {
-      return <Banner message="AI try-on is unavailable. Quick preview still works." />;
+      return <Banner message={getErrorCodeMessage('fitting_unavailable')} />;
     }
     if (!isOnline) {
       return <Banner icon="wifi-off" message="You’re offline. AI try-on needs a connection." />;
     }
-    if (isLimitReached && quotaText) {
+    if (isLimitReached) {
       return <Banner tone="accent" icon="clock-outline" message={quotaText} />;
     }
     return (
-      <AppText variant="small" color="secondaryText" isCentered>
-        {/* The space keeps the line's height while the quota loads. */}
-        {hasBodyPhoto ? (quotaText ?? ' ') : 'Add a full-length photo of yourself to start'}
+      <AppText variant="small" color="secondaryText" isCentered style={styles.caption}>
+        {hasBodyPhoto ? quotaText : 'Add a full-length photo of yourself to start'}
       </AppText>
     );
   }
 
   return (
-    <ProfilePhotoEditor purpose="body">
-      {({ open: openPhotoEditor, isSaving }) => {
-        const openMissingInput =
-          (!hasBodyPhoto && openPhotoEditor) || (items.length === 0 && onChooseClothes);
-        return (
-          <View style={styles.actions}>
-            <View style={styles.buttons}>
-              <Button
-                label="Quick preview"
-                variant={canGenerate ? 'secondary' : 'primary'}
-                onPress={openMissingInput || openOverlay}
-                style={styles.button}
-              />
-              {isAvailable && (
-                <Button
-                  label="Generate"
-                  icon="creation"
-                  variant={canGenerate ? 'primary' : 'secondary'}
-                  isDisabled={!isOnline}
-                  isLoading={isStarting || isSaving}
-                  onPress={(!isLimitReached && openMissingInput) || generateFitting}
-                  style={styles.button}
-                />
-              )}
-            </View>
-            {renderStatus()}
-          </View>
-        );
-      }}
-    </ProfilePhotoEditor>
+    <View style={styles.actions}>
+      <View style={styles.buttons}>
+        <Button
+          label="Quick preview"
+          variant={canGenerate ? 'secondary' : 'primary'}
+          isLoading={isSavingPhoto && !canGenerate}
+          onPress={hasInputs ? openOverlay : openMissingInput}
+          style={styles.button}
+        />
+        {isAvailable && (
+          <Button
+            label="Generate"
+            icon="creation"
+            variant={canGenerate ? 'primary' : 'secondary'}
+            isDisabled={!isOnline}
+            isLoading={isStarting || (isSavingPhoto && canGenerate)}
+            onPress={hasInputs || isLimitReached ? generateFitting : openMissingInput}
+            style={styles.button}
+          />
+        )}
+      </View>
+      {renderStatus()}
+    </View>
   );
 }
 
@@ -89,4 +91,6 @@ const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flex: 1, paddingHorizontal: spacing.sm },
+  // Keeps the line's height while the quota loads.
+  caption: { minHeight: textStyles.small.lineHeight },
 });

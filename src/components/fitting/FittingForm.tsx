@@ -5,6 +5,7 @@ import { useItemList } from '../../hooks/useItemList';
 import { useOutfit } from '../../stores/closetHooks';
 import { MAX_CONTENT_WIDTH, spacing } from '../../styles/metrics';
 import { BodyPhotoPicker } from '../account/BodyPhotoPicker';
+import { ProfilePhotoEditor } from '../account/ProfilePhotoEditor';
 import { BodyPhotoGuide } from './BodyPhotoGuide';
 import { FittingActions } from './FittingActions';
 import { type FittingSelection, FittingSourcePicker } from './FittingSourcePicker';
@@ -30,7 +31,17 @@ export function FittingForm({ itemIds, outfitId, onChange }: Props): ReactElemen
           <BodyPhotoPicker />
         </View>
       </View>
-      <FittingActions items={items} outfit={outfit} onChooseClothes={openPicker} />
+      <ProfilePhotoEditor purpose="body">
+        {({ open, isSaving }) => (
+          <FittingActions
+            items={items}
+            outfit={outfit}
+            isSavingPhoto={isSaving}
+            onAddPhoto={open}
+            onChooseClothes={openPicker}
+          />
+        )}
+      </ProfilePhotoEditor>
       <FittingSourcePicker
         isVisible={isPickerVisible}
         items={items}

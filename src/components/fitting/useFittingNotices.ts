@@ -31,7 +31,8 @@ export function useFittingNotices(fittings: readonly Fitting[]): void {
     } else {
       showToast(message, {
         label: 'View',
-        onPress: () => navigation.navigate('FittingResult', { fittingId: finishedFitting.id }),
+        onPress: () =>
+          navigation.navigate('FittingResult', { fittingId: finishedFitting.id }, { pop: true }),
       });
     }
   }, [fittings, haptics, navigation]);

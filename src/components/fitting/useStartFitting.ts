@@ -22,8 +22,8 @@ type FittingStarter = {
   /** True until the server says that it has no image model. */
   isAvailable: boolean;
   isLimitReached: boolean;
-  /** Undefined until the quota has loaded. */
-  quotaText: string | undefined;
+  /** Empty until the quota has loaded. */
+  quotaText: string;
 };
 
 export function useStartFitting(): FittingStarter {
@@ -59,6 +59,6 @@ export function useStartFitting(): FittingStarter {
     isStarting: createFitting.isPending,
     isAvailable: history?.is_available ?? true,
     isLimitReached,
-    quotaText: history && describeQuota(history, now),
+    quotaText: history ? describeQuota(history, now) : '',
   };
 }
