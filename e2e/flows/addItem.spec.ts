@@ -1,6 +1,10 @@
-import { addPhotos, fetchItems, getControl, holdRequests, setTaggerMode } from '../support/closet';
-import { answerDialog, expect, openApp, pressButton, test } from '../support/fixtures';
+import { fetchItems } from '../support/closetApi';
+import { answerDialog, getControl, pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
+import { addPhotos } from '../support/importSteps';
+import { holdRequests } from '../support/network';
 import { renderPhoto } from '../support/photos';
+import { setTaggerMode } from '../support/serverSwitches';
 
 const MAX_IMPORT_TAPS = 25;
 

@@ -1,8 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { createOutfit } from '../support/api';
-import { expect, openApp, pressButton, test } from '../support/fixtures';
-import { BASIC_CLOSET, createItems, createPlan, getServerCloset } from '../support/todaySteps';
+import {
+  BASIC_CLOSET,
+  createItems,
+  createOutfit,
+  createPlan,
+  getServerCloset,
+} from '../support/closetApi';
+import { pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
 
 async function selectDay(page: Page, name: string): Promise<void> {
   await page.getByRole('radio', { name }).click();

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, createItem, createOutfit } from '../support/api';
-import { fetchItems, getControl } from '../support/closet';
-import { answerDialog, expect, openApp, pressButton, test } from '../support/fixtures';
+import { callApi } from '../support/api';
+import { createItem, createOutfit, fetchItems } from '../support/closetApi';
+import { answerDialog, getControl, pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
 import { choosePhotos, renderPhoto } from '../support/photos';
 
 function getPhotoSize(page: Page, mediaPath: string): Promise<number[]> {

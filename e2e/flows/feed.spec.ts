@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { fillField } from '../support/accountSteps';
-import { callApi, createAccount, createItem, createOutfit, uploadDrawing } from '../support/api';
-import { answerDialog, expect, openApp, pressButton, setOffline, test } from '../support/fixtures';
-import { createPost, reportPost } from '../support/posts';
+import { callApi, createAccount, uploadDrawing } from '../support/api';
+import { createItem, createOutfit } from '../support/closetApi';
+import { answerDialog, fillField, pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
+import { createPost, reportPost } from '../support/postsApi';
 
 // All tests share one feed, so each caption is unique.
 const createCaption = (): string => `Look ${randomUUID().slice(0, 8)}`;

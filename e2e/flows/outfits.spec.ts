@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { Outfit } from '../../src/api/generated';
-import { fillField } from '../support/accountSteps';
-import { type Account, callApi, createOutfit } from '../support/api';
-import { getControl } from '../support/closet';
-import { answerDialog, expect, openApp, pressButton, setOffline, test } from '../support/fixtures';
-import { BASIC_CLOSET, createItems, getServerCloset } from '../support/todaySteps';
+import { type Account, callApi } from '../support/api';
+import { BASIC_CLOSET, createItems, createOutfit, getServerCloset } from '../support/closetApi';
+import { answerDialog, fillField, getControl, pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
 
 async function fetchOutfits(account: Account): Promise<Outfit[]> {
   return (await getServerCloset(account)).outfits;

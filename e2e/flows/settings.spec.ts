@@ -1,6 +1,8 @@
-import { fillField } from '../support/accountSteps';
-import { callApi, createItem } from '../support/api';
-import { answerDialog, expect, openApp, pressButton, setOffline, test } from '../support/fixtures';
+import { callApi } from '../support/api';
+import { createItem } from '../support/closetApi';
+import { answerDialog, fillField, pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
 import { choosePhotos, renderPhoto } from '../support/photos';
 
 test('a chosen currency is saved to the profile', async ({ page, account }) => {

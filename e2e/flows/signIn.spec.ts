@@ -4,12 +4,13 @@ import {
   completeOnboarding,
   enterMailedCode,
   expectSignedIn,
-  fillField,
   signIn,
   submitSignUp,
 } from '../support/accountSteps';
 import { callApi, createAccount, readLatestMail } from '../support/api';
-import { expect, openApp, pressButton, setOffline, test } from '../support/fixtures';
+import { fillField, pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
 
 test('a sign-up confirmed by its link keeps the chosen password', async ({ page }) => {
   const email = `${randomUUID()}@example.com`;

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import dayjs from 'dayjs';
 
-import { callApi, createItem } from '../support/api';
-import { fetchItems, getControl } from '../support/closet';
-import { expect, openApp, pressButton, test } from '../support/fixtures';
+import { callApi } from '../support/api';
+import { createItem, fetchItems } from '../support/closetApi';
+import { getControl, pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
 
 function getTimestamp(daysAgo: number): string {
   return dayjs().subtract(daysAgo, 'day').toISOString();

@@ -1,16 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { fillField } from '../support/accountSteps';
 import { type Account, callApi, createAccount } from '../support/api';
-import { expect, openApp, openTab, pressButton, test } from '../support/fixtures';
-import {
-  BASIC_CLOSET,
-  createItems,
-  getOutfitItemNames,
-  getOutfitPages,
-  getServerCloset,
-  setWeather,
-} from '../support/todaySteps';
+import { BASIC_CLOSET, createItems, getServerCloset } from '../support/closetApi';
+import { fillField, openTab, pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
+import { setWeather } from '../support/serverSwitches';
+import { getOutfitItemNames, getOutfitPages } from '../support/todaySteps';
 
 const VARIED_CLOSET = {
   ...BASIC_CLOSET,

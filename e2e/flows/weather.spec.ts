@@ -1,8 +1,11 @@
 import dayjs from 'dayjs';
 
 import { callApi } from '../support/api';
-import { expect, openApp, pressButton, setOffline, test } from '../support/fixtures';
-import { BASIC_CLOSET, createItems, getOutfitPages, getServerCloset } from '../support/todaySteps';
+import { BASIC_CLOSET, createItems, getServerCloset } from '../support/closetApi';
+import { pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
+import { getOutfitPages } from '../support/todaySteps';
 
 test('an offline cold start shows aged weather and outfits, and a wear syncs later', async ({
   page,

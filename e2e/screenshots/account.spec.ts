@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { enterMailedCode, fillField, signIn } from '../support/accountSteps';
+import { enterMailedCode, signIn } from '../support/accountSteps';
 import { createAccount, getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
-import { expect, openApp, pressButton, test } from '../support/fixtures';
+import { fillField, pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
 
 test('sign-in', async ({ page, account }) => {
   await page.goto('/');

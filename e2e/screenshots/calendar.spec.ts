@@ -2,7 +2,8 @@ import dayjs from 'dayjs';
 
 import { getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
-import { expect, openApp, pressButton, test } from '../support/fixtures';
+import { pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
 
 test('a month of wears', async ({ page }) => {
   await openApp(page, await getDemoAccount(), '/calendar');

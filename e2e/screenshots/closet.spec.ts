@@ -1,8 +1,12 @@
-import { createItem, getDemoAccount } from '../support/api';
+import { getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
-import { addPhotos, getControl, holdRequests, setTaggerMode } from '../support/closet';
-import { expect, openApp, pressButton, test } from '../support/fixtures';
+import { createItem } from '../support/closetApi';
+import { getControl, pressButton } from '../support/controls';
+import { expect, openApp, test } from '../support/fixtures';
+import { addPhotos } from '../support/importSteps';
+import { holdRequests } from '../support/network';
 import { renderPhoto } from '../support/photos';
+import { setTaggerMode } from '../support/serverSwitches';
 
 test('closet', async ({ page }) => {
   await openApp(page, await getDemoAccount(), '/closet');

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import logins from '../../dev/demo/logins.json';
-import { fillField } from '../support/accountSteps';
 import { getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
+import { fillField, pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
-import { expect, openApp, pressButton, setOffline, test } from '../support/fixtures';
+import { expect, openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
 
 test('feed and post', async ({ page }) => {
   await openApp(page, await getDemoAccount(), '/feed');

@@ -1,15 +1,18 @@
 import type { Item } from '../../src/api/generated';
-import { type Account, callApi, createItem, getDemoAccount } from '../support/api';
+import { type Account, callApi, getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
+import { createItem } from '../support/closetApi';
+import { pressButton } from '../support/controls';
 import {
   addBodyPhoto,
   createFitting,
   disableImageModel,
   getServerFittings,
   openFittingTab,
-  setFittingMode,
 } from '../support/fittingSteps';
-import { expect, openApp, pressButton, setOffline, test } from '../support/fixtures';
+import { expect, openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
+import { setFittingMode } from '../support/serverSwitches';
 
 const OVERLAY_OUTFITS = {
   separates: ['Blue oxford shirt', 'Indigo jeans', 'White trainers', 'Tan leather tote'],

@@ -1,7 +1,10 @@
-import { createItem, createOutfit, getDemoAccount } from '../support/api';
+import { getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
+import { createItem, createOutfit } from '../support/closetApi';
+import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
-import { openApp, pressButton, setOffline, test } from '../support/fixtures';
+import { openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
 
 test('outfit list and detail', async ({ page }) => {
   await openApp(page, await getDemoAccount(), '/outfits');

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { createItem, getDemoAccount } from '../support/api';
+import { getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
-import { openApp, pressButton, test } from '../support/fixtures';
+import { createItem } from '../support/closetApi';
+import { pressButton } from '../support/controls';
+import { openApp, test } from '../support/fixtures';
 
 async function scrollToSection(page: Page, name: string): Promise<void> {
   await page

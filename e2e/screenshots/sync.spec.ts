@@ -1,7 +1,9 @@
-import { createItem } from '../support/api';
 import { captureScreen } from '../support/capture';
+import { createItem } from '../support/closetApi';
+import { openTab, pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
-import { expect, openApp, openTab, pressButton, setOffline, test } from '../support/fixtures';
+import { expect, openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
 
 test('sync indicator and sheet', async ({ page, account }) => {
   await createItem(account);

@@ -2,9 +2,13 @@ import dayjs from 'dayjs';
 
 import { createAccount, getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
+import { createItems, createPlan } from '../support/closetApi';
+import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
-import { expect, openApp, pressButton, setOffline, test } from '../support/fixtures';
-import { createItems, createPlan, getOutfitPages, setWeather } from '../support/todaySteps';
+import { expect, openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
+import { setWeather } from '../support/serverSwitches';
+import { getOutfitPages } from '../support/todaySteps';
 
 test('suggestions', async ({ page }) => {
   await openApp(page, await getDemoAccount());

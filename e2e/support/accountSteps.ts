@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { readLatestMail } from './api';
-import { expect, pressButton } from './fixtures';
-
-export async function fillField(page: Page, label: string, text: string): Promise<void> {
-  await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
-}
+import { fillField, pressButton } from './controls';
+import { expect } from './fixtures';
 
 export async function signIn(page: Page, email: string, password: string): Promise<void> {
   await fillField(page, 'Email', email);

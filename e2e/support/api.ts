@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import logins from '../../dev/demo/logins.json';
-import type { ItemCreate, MediaPurpose, Profile } from '../../src/api/generated';
+import type { MediaPurpose, Profile } from '../../src/api/generated';
 import { API_URL } from './environment';
 import { renderPhoto } from './photos';
 
@@ -52,60 +50,6 @@ export async function uploadDrawing(
   body.append('purpose', purpose);
   body.append('file', new Blob([new Uint8Array(buffer)], { type: mimeType }), name);
   return (await callApi('POST', '/media', { account, body })).path;
-}
-
-/** Creates an item on the server and returns its ID. `drawing` selects its photo. */
-export async function createItem(
-  account: Account,
-  { drawing, ...fields }: Partial<ItemCreate> & { drawing?: string } = {},
-): Promise<string> {
-  const id = randomUUID();
-  const timestamp = new Date().toISOString();
-  const body: ItemCreate = {
-    photo_path: fields.photo_path ?? (await uploadDrawing(account, 'item', drawing)),
-    cutout_path: null,
-    use_cutout: false,
-    name: 'Blue shirt',
-    category: 'top',
-    colors: ['blue'],
-    style_tags: [],
-    warmth: 4,
-    seasons: [],
-    waterproof: false,
-    brand: null,
-    price: null,
-    purchased_on: null,
-    ai_tagged: false,
-    status: 'active',
-    is_unavailable: false,
-    is_prioritized: false,
-    created_at: timestamp,
-    updated_at: timestamp,
-    ...fields,
-  };
-  await callApi('PUT', `/items/${id}`, { account, body });
-  return id;
-}
-
-/** Creates an outfit of `itemIds` on the server and returns its ID. */
-export async function createOutfit(
-  account: Account,
-  itemIds: string[],
-  name = 'Weekend',
-): Promise<string> {
-  const id = randomUUID();
-  const timestamp = new Date().toISOString();
-  const body = {
-    name,
-    item_ids: itemIds,
-    occasion: null,
-    source: 'manual',
-    layout: null,
-    created_at: timestamp,
-    updated_at: timestamp,
-  };
-  await callApi('PUT', `/outfits/${id}`, { account, body });
-  return id;
 }
 
 /** Returns the code and link token of the newest mail to `email`. */

@@ -5,11 +5,6 @@ import { type Account, callApi, uploadDrawing } from './api';
 import { API_URL } from './environment';
 import { expect, openApp } from './fixtures';
 
-/** Switches the stand-in image model, and removes its delay. */
-export async function setFittingMode(mode: 'succeed' | 'fail' | 'hang'): Promise<void> {
-  await callApi('PUT', '/dev/fitting', { body: { mode } });
-}
-
 export async function addBodyPhoto(account: Account): Promise<void> {
   const body = { body_photo_path: await uploadDrawing(account, 'body', 'body') };
   account.profile = await callApi('PATCH', '/profile', { account, body });

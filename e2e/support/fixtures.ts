@@ -44,33 +44,3 @@ export async function openApp(page: Page, account: Account, path = '/'): Promise
   }, account);
   await page.goto(path);
 }
-
-export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();
-}
-
-/** Answers the next confirmation dialog and resolves to its text. Call it before the press. */
-export function answerDialog(page: Page, answer: 'accept' | 'dismiss'): Promise<string> {
-  return new Promise((resolve) => {
-    page.once('dialog', async (dialog) => {
-      await dialog[answer]();
-      resolve(dialog.message());
-    });
-  });
-}
-
-/** Disconnects the app from the API, also across restarts. The app's own files still load. */
-export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
-  const apiPattern = `${API_URL}/**`;
-  await (isOffline ? page.route(apiPattern, (route) => route.abort()) : page.unroute(apiPattern));
-  const applyState = (isOnline: boolean): void => {
-    Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
-    window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
-  };
-  await page.addInitScript(applyState, !isOffline);
-  await page.evaluate(applyState, !isOffline);
-}

@@ -1,4 +1,4 @@
-import { createItem } from '../support/api';
+import { createItem } from '../support/closetApi';
 import { type Device, syncDevices } from './device';
 import { DAY_MS, expect, MINUTE_MS, test } from './fixtures';
 

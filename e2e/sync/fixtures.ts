@@ -1,7 +1,8 @@
 import type { SyncResponse } from '../../src/api/generated';
 import { buildReplica, EMPTY_REPLICA, type Replica } from '../../src/sync/replica';
 import { applyChanges, EMPTY_SNAPSHOT } from '../../src/sync/snapshot';
-import { type Account, callApi, createItem } from '../support/api';
+import { type Account, callApi } from '../support/api';
+import { createItem } from '../support/closetApi';
 import { expect, test as base } from '../support/fixtures';
 import { Device } from './device';
 
