@@ -94,7 +94,7 @@ def create_api() -> FastAPI:
         limit_by_path={"/media": MAX_UPLOAD_BYTES + MULTIPART_FRAMING_BYTES},
     )
     app.add_middleware(SessionRenewalMiddleware)
-    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=4)
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=5)
     app.add_middleware(RequestLogMiddleware)
     return app
 

@@ -2,12 +2,17 @@ from datetime import date, datetime
 from typing import Annotated, Self, TypeVar
 from uuid import UUID
 
-from pydantic import MISSING, AfterValidator, Field, model_validator
+from pydantic import MISSING, AfterValidator, BeforeValidator, Field, model_validator
 
 from wearcast.items.enums import Category, Color, ItemStatus, Season
 from wearcast.media.schemas import MediaPath
-from wearcast.schemas import BoundedDate, RequestSchema, ResponseSchema, Text, Timestamp
+from wearcast.schemas import BoundedDate, ResponseSchema, Text, Timestamp
+from wearcast.sync.requests import EditableRecordCreate, RecordWrite
 
+MAX_NAME_LENGTH = 40
+MAX_COLOR_COUNT = 3
+MAX_STYLE_TAG_COUNT = 5
+MAX_STYLE_TAG_LENGTH = 30
 MAX_PRICE = 1_000_000_000
 
 ValueT = TypeVar("ValueT")
@@ -17,41 +22,50 @@ def remove_duplicates(values: list[ValueT]) -> list[ValueT]:
     return list(dict.fromkeys(values))
 
 
-Name = Annotated[Text, Field(max_length=40)]
+def normalize_style_tag(value: object) -> object:
+    """Turn " #Smart  Casual " into "smart casual". Other types are left for pydantic to reject."""
+    if not isinstance(value, str):
+        return value
+    return " ".join(value.strip().lstrip("#").lower().split())
+
+
+Name = Annotated[Text, Field(max_length=MAX_NAME_LENGTH)]
 Brand = Annotated[Text, Field(min_length=1, max_length=40)]
 Colors = Annotated[
-    list[Color], Field(min_length=1, max_length=3), AfterValidator(remove_duplicates)
+    list[Color], Field(min_length=1, max_length=MAX_COLOR_COUNT), AfterValidator(remove_duplicates)
 ]
 Seasons = Annotated[list[Season], Field(max_length=len(Season)), AfterValidator(remove_duplicates)]
-StyleTag = Annotated[Text, Field(min_length=1, max_length=30), AfterValidator(str.lower)]
-StyleTags = Annotated[list[StyleTag], Field(max_length=5), AfterValidator(remove_duplicates)]
+StyleTag = Annotated[
+    Text, Field(min_length=1, max_length=MAX_STYLE_TAG_LENGTH), BeforeValidator(normalize_style_tag)
+]
+StyleTags = Annotated[
+    list[StyleTag], Field(max_length=MAX_STYLE_TAG_COUNT), AfterValidator(remove_duplicates)
+]
 Warmth = Annotated[int, Field(ge=1, le=5)]
 Price = Annotated[float, Field(ge=0, le=MAX_PRICE)]
 
 
-class ItemCreate(RequestSchema):
+class ItemCreate(EditableRecordCreate):
     photo_path: MediaPath
-    cutout_path: MediaPath | None
-    use_cutout: bool
+    cutout_path: MediaPath | None = None
+    use_cutout: bool = Field(default=True, description="Stored as false without a `cutout_path`")
     name: Name
     category: Category
     colors: Colors
-    style_tags: StyleTags
+    style_tags: StyleTags = Field(default_factory=list)
     warmth: Warmth
-    seasons: Seasons
-    waterproof: bool
-    brand: Brand | None
-    price: Price | None
-    purchased_on: BoundedDate | None
-    ai_tagged: bool
-    status: ItemStatus
-    is_unavailable: bool
-    is_prioritized: bool
-    created_at: Timestamp
-    updated_at: Timestamp
+    seasons: Seasons = Field(default_factory=list)
+    waterproof: bool = False
+    brand: Brand | None = None
+    price: Price | None = None
+    purchased_on: BoundedDate | None = None
+    ai_tagged: bool = False
+    status: ItemStatus = ItemStatus.ACTIVE
+    is_unavailable: bool = False
+    is_prioritized: bool = False
 
 
-class ItemUpdate(RequestSchema):
+class ItemUpdate(RecordWrite):
     """The changed fields of an item.
 
     `photo_path` and `cutout_path` change together: `photo_path` alone clears the cutout, and

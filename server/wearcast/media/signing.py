@@ -1,6 +1,7 @@
 """Time-limited signatures for media URLs."""
 
 import hashlib
+from functools import lru_cache
 from uuid import UUID
 
 from itsdangerous import BadSignature, Signer
@@ -12,6 +13,7 @@ from wearcast.media.schemas import MediaSize
 SECONDS_PER_HOUR = 3600
 SIGNATURE_LIFETIME_HOURS = 24
 OWNER_SCOPE_PREFIX = "items-"
+CACHED_SIGNATURE_COUNT = 2000
 
 
 class MediaSigner:
@@ -22,10 +24,12 @@ class MediaSigner:
 
     def __init__(self, secret_key: str) -> None:
         self.signer = Signer(secret_key, salt="media", sep="~", digest_method=hashlib.sha256)
+        # Everyone reads the same recent posts, and their signatures change only on the hour.
+        self.sign_value = lru_cache(CACHED_SIGNATURE_COUNT)(self.signer.sign)
 
     def sign_scope(self, scope: str) -> str:
         current_hour = int(get_current_time().timestamp()) // SECONDS_PER_HOUR
-        return self.signer.sign(f"{scope}~{current_hour + 1 + SIGNATURE_LIFETIME_HOURS}").decode()
+        return self.sign_value(f"{scope}~{current_hour + 1 + SIGNATURE_LIFETIME_HOURS}").decode()
 
     def sign_item_images(self, owner_id: UUID) -> str:
         """Return a signature for every image of `owner_id` with the purpose `item`."""

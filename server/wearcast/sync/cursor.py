@@ -1,15 +1,16 @@
 """The position of a device in the history of one closet."""
 
 from dataclasses import dataclass
-from typing import Self
+from typing import Annotated, Self
 from uuid import UUID
 
+from pydantic import Field
 from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wearcast.sync.models import ClosetRevision, DatabaseEpoch
 
-CURSOR_PATTERN = r"^[0-9a-f]{32}\.[0-9]{1,18}$"
+CursorText = Annotated[str, Field(pattern=r"^[0-9a-f]{32}\.[0-9]{1,18}$")]
 
 OWNER_REVISION = select(ClosetRevision.revision).where(
     ClosetRevision.owner_id == bindparam("owner_id")
@@ -25,8 +26,7 @@ class SyncCursor:
     revision: int
 
     @classmethod
-    def parse(cls, text: str) -> Self:
-        """Parse a `text` that matches `CURSOR_PATTERN`."""
+    def parse(cls, text: CursorText) -> Self:
         epoch, revision = text.split(".")
         return cls(UUID(epoch), int(revision))
 

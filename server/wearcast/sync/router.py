@@ -4,7 +4,8 @@ from fastapi import APIRouter, Query
 
 from wearcast.accounts.dependencies import CurrentUser
 from wearcast.context import Context, Transaction
-from wearcast.sync.cursor import CURSOR_PATTERN, SyncCursor
+from wearcast.schemas import EMPTY_AS_NONE
+from wearcast.sync.cursor import CursorText, SyncCursor
 from wearcast.sync.schemas import SyncResponse
 from wearcast.sync.service import select_changes
 
@@ -16,7 +17,7 @@ async def get_changes(
     user: CurrentUser,
     session: Transaction,
     context: Context,
-    cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
+    cursor: Annotated[CursorText | None, EMPTY_AS_NONE, Query()] = None,
 ) -> SyncResponse:
     """Return one consistent snapshot of what changed after `cursor`.
 

@@ -6,26 +6,22 @@ from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import ColumnElement, bindparam, delete, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wearcast.accounts.dependencies import CurrentUser
 from wearcast.context import Transaction
 from wearcast.errors import ApiError, ErrorCode, NotFoundError
 from wearcast.sync.merge import clamp_to_now
-from wearcast.sync.models import ClosetRevision, SyncedRecord, Tombstone
+from wearcast.sync.models import SyncedRecord, Tombstone
+from wearcast.sync.statements import (
+    INCREMENT_REVISION,
+    build_created_id_query,
+    build_insert_statement,
+    build_owned_ids_query,
+)
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
-
-INCREMENT_REVISION = (
-    insert(ClosetRevision)
-    .values(owner_id=bindparam("owner_id"), revision=1)
-    .on_conflict_do_update(
-        index_elements=[ClosetRevision.owner_id], set_={"revision": ClosetRevision.revision + 1}
-    )
-    .returning(ClosetRevision.revision)
-)
 
 
 @dataclass(frozen=True)
@@ -68,23 +64,15 @@ class ClosetWriter:
 
     async def filter_existing_ids(self, model: type[SyncedRecord], ids: list[UUID]) -> list[UUID]:
         """Return `ids` without those that were deleted. Raise 404 for a foreign or unknown ID."""
-        existing_ids = set(
-            await self.session.scalars(
-                select(model.id).where(model.id.in_(ids), model.owner_id == self.owner_id)
-            )
-        )
+        parameters = {"ids": ids, "owner_id": self.owner_id}
+        existing_ids = set(await self.session.scalars(build_owned_ids_query(model), parameters))
         await self.require_deleted(model, set(ids) - existing_ids)
         return [record_id for record_id in ids if record_id in existing_ids]
 
     async def is_replayed_create(self, model: type[SyncedRecord], record_id: UUID) -> bool:
         """Return whether the owner has created `record_id` before, even if it is now deleted."""
-        record = select(model.id).where(model.id == record_id, model.owner_id == self.owner_id)
-        tombstone = select(Tombstone.id).where(
-            Tombstone.owner_id == self.owner_id,
-            Tombstone.record_type == model.record_type,
-            Tombstone.id == record_id,
-        )
-        return await self.session.scalar(record.union_all(tombstone)) is not None
+        parameters = {"id": record_id, "owner_id": self.owner_id}
+        return await self.session.scalar(build_created_id_query(model), parameters) is not None
 
     async def check_record_limit(
         self, model: type[SyncedRecord], max_count: int, error_code: ErrorCode
@@ -98,7 +86,7 @@ class ClosetWriter:
     ) -> None:
         """Insert a record with `values`. Raise 404 if another owner has used `record_id`."""
         inserted_id = await self.session.scalar(
-            insert(model).on_conflict_do_nothing(index_elements=[model.id]).returning(model.id),
+            build_insert_statement(model),
             {
                 **values,
                 "id": record_id,

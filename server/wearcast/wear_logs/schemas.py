@@ -10,7 +10,7 @@ from wearcast.schemas import BoundedDate, ResponseSchema
 
 class WearLogCreate(DayRecordCreate):
     worn_on: BoundedDate
-    temp_c: Annotated[float, Field(ge=-100, le=100)] | None
+    temp_c: Annotated[float, Field(ge=-100, le=100)] | None = None
 
 
 class WearLog(ResponseSchema):

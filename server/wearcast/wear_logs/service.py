@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, func, select, update
 from wearcast.items.links import select_item_ids
 from wearcast.items.models import ItemRecord
 from wearcast.outfits.day_records import create_day_record
+from wearcast.sync.statements import ANY_ID
 from wearcast.sync.writer import ClosetWriter
 from wearcast.wear_logs.models import WearLogRecord
 from wearcast.wear_logs.schemas import WearLogCreate
@@ -16,13 +17,13 @@ LAST_WORN_ON = (
 )
 RECOUNT_WEARS = (
     update(ItemRecord)
-    .where(ItemRecord.id.in_(bindparam("item_ids")))
+    .where(ItemRecord.id == ANY_ID)
     .values(
         wear_count=WEAR_COUNT.scalar_subquery(),
         last_worn_on=LAST_WORN_ON.scalar_subquery(),
         revision=bindparam("new_revision"),
     )
-    .execution_options(synchronize_session=False)
+    .execution_options(dml_strategy="core_only")
 )
 RECOUNT_WEARS_AND_CLEAR_PRIORITY = RECOUNT_WEARS.values(is_prioritized=False)
 
@@ -30,8 +31,7 @@ RECOUNT_WEARS_AND_CLEAR_PRIORITY = RECOUNT_WEARS.values(is_prioritized=False)
 async def create_wear_log(closet: ClosetWriter, wear_log_id: UUID, body: WearLogCreate) -> None:
     if item_ids := await create_day_record(closet, WearLogRecord, wear_log_id, body):
         await closet.session.execute(
-            RECOUNT_WEARS_AND_CLEAR_PRIORITY,
-            {"item_ids": item_ids, "new_revision": closet.revision},
+            RECOUNT_WEARS_AND_CLEAR_PRIORITY, {"ids": item_ids, "new_revision": closet.revision}
         )
 
 
@@ -40,6 +40,4 @@ async def delete_wear_log(closet: ClosetWriter, wear_log_id: UUID) -> None:
         return
     item_ids = await select_item_ids(closet.session, WearLogRecord, wear_log_id)
     await closet.delete_records(WearLogRecord, WearLogRecord.id == wear_log_id)
-    await closet.session.execute(
-        RECOUNT_WEARS, {"item_ids": item_ids, "new_revision": closet.revision}
-    )
+    await closet.session.execute(RECOUNT_WEARS, {"ids": item_ids, "new_revision": closet.revision})
