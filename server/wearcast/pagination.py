@@ -7,19 +7,21 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Query
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from sqlalchemy import Row, Select, bindparam, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
 from wearcast.errors import InvalidFieldError
-from wearcast.schemas import Timestamp
+from wearcast.schemas import EMPTY_AS_NONE, Timestamp
 
 PAGE_SIZE = 20
 TIMESTAMP_AND_ID: TypeAdapter[Any] = TypeAdapter(tuple[Timestamp, UUID])
 
 Cursor = Annotated[
-    str | None, Query(max_length=200, description="The `next_cursor` of the previous page")
+    Annotated[str, Field(max_length=200)] | None,
+    EMPTY_AS_NONE,
+    Query(description="The `next_cursor` of the previous page"),
 ]
 
 

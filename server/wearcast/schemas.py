@@ -29,6 +29,10 @@ def normalize_text(value: object) -> object:
     return unicodedata.normalize("NFC", value).strip() if isinstance(value, str) else value
 
 
+def convert_empty_to_none(value: object) -> object:
+    return None if value == "" else value
+
+
 def check_year(value: DateT) -> DateT:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise ValueError(f"year {value.year} is outside {MIN_YEAR} to {MAX_YEAR}")
@@ -44,6 +48,9 @@ Text = Annotated[str, BeforeValidator(normalize_text)]
 
 VerbatimText = Annotated[str, BeforeValidator(reject_unstorable_text)]
 """Text that must not be changed, such as a password or a cursor."""
+
+EMPTY_AS_NONE = BeforeValidator(convert_empty_to_none)
+"""For an optional query parameter, so that `?cursor=` means the same as no cursor."""
 
 FiniteFloat = Annotated[float, Field(allow_inf_nan=False)]
 Latitude = Annotated[FiniteFloat, Field(ge=-90, le=90)]

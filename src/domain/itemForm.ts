@@ -5,10 +5,12 @@ import { zCategory, zItemCreate } from '../api/generated/zod.gen';
 import { formatPriceInput, parsePrice } from './price';
 import { MAX_STYLE_TAG_LENGTH, MAX_STYLE_TAGS, normalizeStyleTags } from './styleTags';
 
+// `unwrap` removes the option to omit a field: the form always has a value for each.
 const { shape } = zItemCreate;
+const brandSchema = shape.brand.unwrap();
 
 export const MAX_NAME_LENGTH = shape.name.maxLength ?? undefined;
-export const MAX_BRAND_LENGTH = shape.brand.unwrap().maxLength ?? undefined;
+export const MAX_BRAND_LENGTH = brandSchema.unwrap().maxLength ?? undefined;
 export const MAX_COLORS = 3;
 const DEFAULT_WARMTH = 3;
 
@@ -25,17 +27,17 @@ export const itemFormSchema = z
     category: zCategory.nullable().pipe(z.enum(zCategory.options, 'Choose a category.')),
     colors: shape.colors.element.array().min(1, 'Choose at least one colour.').pipe(shape.colors),
     warmth: shape.warmth.nullable().transform((warmth) => warmth ?? DEFAULT_WARMTH),
-    seasons: shape.seasons,
-    waterproof: shape.waterproof,
-    style_tags: shape.style_tags,
+    seasons: shape.seasons.unwrap(),
+    waterproof: z.boolean(),
+    style_tags: shape.style_tags.unwrap(),
     // A tag that is typed but not yet added is saved too.
     newStyleTag: z.string().max(MAX_STYLE_TAG_LENGTH),
     brand: z
       .string()
       .transform((brand) => brand.trim() || null)
-      .pipe(shape.brand),
+      .pipe(brandSchema),
     price: z.string().transform(toPrice),
-    purchased_on: shape.purchased_on,
+    purchased_on: shape.purchased_on.unwrap(),
   })
   .transform(({ newStyleTag, ...fields }) => ({
     ...fields,

@@ -13,7 +13,7 @@ export type OutfitFormValues = Pick<Outfit, 'item_ids' | 'layout' | 'name'> & { 
 export type EditableOutfitFields = Pick<Outfit, 'item_ids' | 'layout' | 'name' | 'occasion'>;
 
 export const MAX_NAME_LENGTH = zOutfitCreate.shape.name.maxLength!;
-export const MAX_OCCASION_LENGTH = zOutfitCreate.shape.occasion.unwrap().maxLength!;
+export const MAX_OCCASION_LENGTH = zOutfitCreate.shape.occasion.unwrap().unwrap().maxLength!;
 
 export const outfitNameSchema = z
   .string()

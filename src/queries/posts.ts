@@ -33,7 +33,7 @@ import {
 /** The feed must not reorder itself each time the user returns to it. */
 const FEED_STALE_TIME_MS = 5 * 60_000;
 
-export type NewPost = Pick<PostCreate, 'caption' | 'style_tags'> & {
+export type NewPost = Required<Pick<PostCreate, 'caption' | 'style_tags'>> & {
   source: { fittingId: string } | { captureImage: () => Promise<string> };
 };
 

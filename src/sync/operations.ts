@@ -9,15 +9,15 @@ import type {
 
 /** One closet write. `type` is the API's operation ID and `id` is the record's UUID. */
 export type Operation =
-  | { type: 'create_item'; id: string; body: ItemCreate; localPhotoPath?: string }
+  | { type: 'create_item'; id: string; body: Required<ItemCreate>; localPhotoPath?: string }
   | { type: 'update_item'; id: string; body: ItemUpdate; localPhotoPath?: string }
   | { type: 'delete_item'; id: string }
-  | { type: 'create_outfit'; id: string; body: OutfitCreate }
+  | { type: 'create_outfit'; id: string; body: Required<OutfitCreate> }
   | { type: 'update_outfit'; id: string; body: OutfitUpdate }
   | { type: 'delete_outfit'; id: string }
-  | { type: 'create_wear_log'; id: string; body: WearLogCreate }
+  | { type: 'create_wear_log'; id: string; body: Required<WearLogCreate> }
   | { type: 'delete_wear_log'; id: string }
-  | { type: 'create_planned_outfit'; id: string; body: PlannedOutfitCreate }
+  | { type: 'create_planned_outfit'; id: string; body: Required<PlannedOutfitCreate> }
   | { type: 'delete_planned_outfit'; id: string };
 
 type OperationWithAction<Action extends string> = Extract<

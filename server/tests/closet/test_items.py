@@ -23,6 +23,13 @@ async def test_style_tags_are_trimmed_lowercased_and_deduplicated(closet):
     assert (await closet.get_item(item_id))["style_tags"] == ["work", "smart"]
 
 
+@pytest.mark.parametrize("style_tag", ["#smart casual", "smart  casual", "smart\u00a0casual"])
+async def test_hash_and_spacing_do_not_make_another_style_tag(closet, style_tag):
+    item_id = await closet.create_item(style_tags=[style_tag])
+
+    assert (await closet.get_item(item_id))["style_tags"] == ["smart casual"]
+
+
 @pytest.mark.parametrize(
     ("field", "value"),
     [
@@ -39,7 +46,7 @@ async def test_style_tags_are_trimmed_lowercased_and_deduplicated(closet):
         ("purchased_on", "0001-01-01"),
         ("created_at", "9999-12-31T23:59:59-12:00"),
         ("updated_at", "2020-01-01T00:00:00"),
-        ("wear_count", 3),
+        ("colour", "blue"),
     ],
 )
 async def test_invalid_field_is_named_in_422(closet, field, value):

@@ -13,6 +13,7 @@ from wearcast.feed.schemas import BlockSummary, Post, PostCreate, PostPage, Repo
 from wearcast.items.schemas import StyleTag
 from wearcast.media.cleanup import discard_media
 from wearcast.pagination import Cursor
+from wearcast.schemas import EMPTY_AS_NONE
 
 router = APIRouter(tags=["feed"])
 
@@ -22,7 +23,7 @@ async def list_posts(
     user: CurrentUser,
     session: Transaction,
     context: Context,
-    style_tag: Annotated[StyleTag | None, Query()] = None,
+    style_tag: Annotated[StyleTag | None, EMPTY_AS_NONE, Query()] = None,
     cursor: Cursor = None,
 ) -> PostPage:
     """List visible posts, newest first, except those that the caller has reported or blocked."""

@@ -20,8 +20,8 @@ class PostCreate(RequestSchema):
     )
     image_path: MediaPath | None = None
     fitting_id: UUID | None = None
-    caption: Caption
-    style_tags: StyleTags
+    caption: Caption = ""
+    style_tags: StyleTags = Field(default_factory=list)
 
     @model_validator(mode="after")
     def require_one_source(self) -> Self:

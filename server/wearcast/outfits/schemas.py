@@ -7,6 +7,7 @@ from pydantic import MISSING, AfterValidator, Field
 from wearcast.items.schemas import Name
 from wearcast.outfits.enums import OutfitSource
 from wearcast.schemas import RequestSchema, ResponseSchema, Text, Timestamp
+from wearcast.sync.requests import EditableRecordCreate, RecordCreate, RecordWrite
 
 MIN_OUTFIT_ITEM_COUNT = 2
 MAX_OUTFIT_ITEM_COUNT = 6
@@ -52,17 +53,15 @@ Layout = Annotated[
 ]
 
 
-class OutfitCreate(RequestSchema):
+class OutfitCreate(EditableRecordCreate):
     name: Name
     item_ids: OutfitItemIds
-    occasion: Occasion | None
-    source: OutfitSource
-    layout: Layout | None
-    created_at: Timestamp
-    updated_at: Timestamp
+    occasion: Occasion | None = None
+    source: OutfitSource = OutfitSource.MANUAL
+    layout: Layout | None = None
 
 
-class OutfitUpdate(RequestSchema):
+class OutfitUpdate(RecordWrite):
     """The changed fields of an outfit."""
 
     name: Name | MISSING = MISSING
@@ -86,7 +85,7 @@ class Outfit(ResponseSchema):
     updated_at: datetime
 
 
-class DayRecordCreate(RequestSchema):
+class DayRecordCreate(RecordCreate):
     """The fields that a wear log and a planned outfit share."""
 
     item_ids: Annotated[
@@ -94,5 +93,4 @@ class DayRecordCreate(RequestSchema):
         Field(min_length=1, max_length=MAX_DAY_ITEM_COUNT),
         AfterValidator(reject_duplicate_ids),
     ]
-    outfit_id: UUID | None
-    created_at: Timestamp
+    outfit_id: UUID | None = None

@@ -9,11 +9,12 @@ import httpx
 from wearcast.concurrency import run_cpu_bound
 from wearcast.errors import ApiError, ErrorCode
 from wearcast.items.enums import Category, Color, Season
+from wearcast.items.schemas import MAX_COLOR_COUNT, MAX_STYLE_TAG_COUNT
 from wearcast.media.images import decode_image, encode_jpeg
 from wearcast.model_client import create_model_client
 from wearcast.settings import VisionSettings
 from wearcast.vision.interfaces import Tagger
-from wearcast.vision.reply_parsing import MAX_COLOR_COUNT, MAX_STYLE_TAG_COUNT, parse_reply
+from wearcast.vision.reply_parsing import parse_reply
 from wearcast.vision.schemas import TagSuggestion
 
 # Below the 20 seconds that the app waits, so that the app receives a clear error.

@@ -6,14 +6,16 @@ from collections.abc import Mapping
 from typing import Any, TypeVar
 
 from wearcast.items.enums import Category, Color, Season
+from wearcast.items.schemas import (
+    MAX_COLOR_COUNT,
+    MAX_NAME_LENGTH,
+    MAX_STYLE_TAG_COUNT,
+    MAX_STYLE_TAG_LENGTH,
+    remove_duplicates,
+)
 from wearcast.vision.schemas import TagSuggestion
 
 ValueT = TypeVar("ValueT")
-
-MAX_COLOR_COUNT = 3
-MAX_STYLE_TAG_COUNT = 5
-MAX_STYLE_TAG_LENGTH = 30
-MAX_NAME_LENGTH = 40
 
 COLOR_SYNONYMS = {
     Color.WHITE: ("ivory", "off white", "cream"),
@@ -60,7 +62,12 @@ def match_names(value: object, value_by_name: Mapping[str, ValueT]) -> list[Valu
         )
         if known_name := next(known_names, None):
             matches.append(value_by_name[known_name])
-    return list(dict.fromkeys(matches))
+    return remove_duplicates(matches)
+
+
+def read_style_tags(value: object) -> list[str]:
+    style_tags = [tag for tag in read_strings(value) if len(tag) <= MAX_STYLE_TAG_LENGTH]
+    return remove_duplicates(style_tags)[:MAX_STYLE_TAG_COUNT]
 
 
 def read_warmth(value: object) -> int | None:
@@ -89,13 +96,10 @@ def parse_reply(content: object) -> TagSuggestion | None:
     category_name = clean_text(reply.get("category")).lower()
     if not category_name:
         raise ValueError("content has no category")
-    style_tags = dict.fromkeys(read_strings(reply.get("style_tags")))
     return TagSuggestion(
         category=CATEGORY_BY_NAME.get(category_name, Category.ACCESSORY),
         colors=match_names(reply.get("colors"), COLOR_BY_NAME)[:MAX_COLOR_COUNT],
-        style_tags=[tag for tag in style_tags if len(tag) <= MAX_STYLE_TAG_LENGTH][
-            :MAX_STYLE_TAG_COUNT
-        ],
+        style_tags=read_style_tags(reply.get("style_tags")),
         warmth=read_warmth(reply.get("warmth")),
         name=clean_text(reply.get("name"))[:MAX_NAME_LENGTH].rstrip(),
         seasons=match_names(reply.get("seasons"), SEASON_BY_NAME),

@@ -21,7 +21,7 @@ import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { ScreenContent } from '../common/ScreenContent';
 
-const MAX_CAPTION_LENGTH = zPostCreate.shape.caption.maxLength ?? undefined;
+const MAX_CAPTION_LENGTH = zPostCreate.shape.caption.unwrap().unwrap().maxLength ?? undefined;
 
 const FITTING_CONFIRMATION = {
   title: 'Post a photo of yourself?',
