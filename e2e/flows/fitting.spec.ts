@@ -1,17 +1,13 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { type Account, callApi, createItem, createOutfit } from '../support/api';
-import {
-  addBodyPhoto,
-  createFitting,
-  disableImageModel,
-  getServerFittings,
-  openFittingTab,
-  setFittingMode,
-} from '../support/fittingSteps';
-import { answerDialog, expect, openApp, openTab, pressButton, test } from '../support/fixtures';
+import { type Account, callApi } from '../support/api';
+import { createItem, createOutfit } from '../support/closetApi';
+import { answerDialog, openTab, pressButton } from '../support/controls';
+import { addBodyPhoto, createFitting, disableImageModel, getServerFittings, openFittingTab } from '../support/fittingSteps';
+import { expect, openApp, test } from '../support/fixtures';
 import { choosePhotos, renderPhoto } from '../support/photos';
+import { setFittingMode } from '../support/serverSwitches';
 
 const getResult = (page: Page) => page.getByRole('img', { name: 'Try-on result' });
 
@@ -82,6 +78,22 @@ test('a saved outfit is tried on whole', async ({ page, account }) => {
 
   await expect(getResult(page)).toBeVisible();
   expect((await getServerFittings(account)).items).toMatchObject([{ outfit_id: outfitId }]);
+});
+
+test('several pieces are tried on together', async ({ page, account }) => {
+  await addBodyPhoto(account);
+  const shirtId = await createItem(account, { name: 'Shirt' });
+  const jeansId = await createItem(account, { name: 'Jeans', category: 'bottom' });
+  await openFittingTab(page, account, [shirtId]);
+
+  await pressButton(page, 'Change clothes: Shirt');
+  await pressButton(page, 'Mix and match');
+  await page.getByRole('checkbox', { name: 'Jeans' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Generate');
+
+  await expect(getResult(page)).toBeVisible();
+  expect((await getServerFittings(account)).items[0]?.item_ids).toEqual([shirtId, jeansId]);
 });
 
 test('a suggestion from Today is tried on without saving an outfit', async ({ page, account }) => {
@@ -168,6 +180,19 @@ test('dragging across the comparison moves its divider', async ({ page, account 
   await page.mouse.up();
 
   await expect.poll(async () => (await divider.boundingBox())!.x - box.x).toBeCloseTo(39, -1);
+});
+
+test('removing the body photo keeps a result but not its comparison', async ({ page, account }) => {
+  await generateResult(page, account);
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Change your photo');
+  await pressButton(page, 'Remove photo');
+  await expect(page.getByRole('button', { name: 'Add your photo' })).toBeVisible();
+  await pressButton(page, 'Blue shirt, Today');
+
+  await expect(getResult(page)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Compare' })).toBeHidden();
 });
 
 test('a result is shared as a JPEG', async ({ page, account }) => {

@@ -47,8 +47,8 @@ export function FittingOverlayScreen({ route }: StackScreenProps<'FittingOverlay
         style={styles.notice}
       >
         {items.every((item) => item.use_cutout)
-          ? 'Your own pictures, layered. No AI, no limit.'
-          : 'Pieces without a cutout keep their background.'}
+          ? 'Your clothes, layered over your photo'
+          : 'Pieces without a cutout keep their background'}
       </AppText>
       {photo.hasFailed && (
         <Banner

@@ -52,6 +52,7 @@ export function FittingScreen({ navigation, route }: TabScreenProps<'Fitting'>):
         layout="card"
         data={fittings}
         header={header}
+        scrollResetKey={route.params}
         emptyState={
           <FittingHistoryPlaceholder
             hasFailed={history.isError}

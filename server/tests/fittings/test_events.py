@@ -3,7 +3,9 @@
 import asyncio
 import json
 from contextlib import asynccontextmanager
+from uuid import uuid4
 
+import psycopg
 import pytest
 from fastapi import FastAPI
 from sqlalchemy import text
@@ -13,6 +15,7 @@ from websockets.asyncio.client import connect
 from tests.fittings.fitting_client import WAIT_TIMEOUT_SECONDS, wait_until
 from tests.fittings.live_server import serve_app
 from wearcast.context import create_context
+from wearcast.fittings.events import EventBroker
 from wearcast.fittings.events_router import router
 
 POLICY_VIOLATION = 1008
@@ -134,3 +137,23 @@ async def test_events_resume_after_postgresql_drops_the_listener(
         await fittings.start_fitting()
 
         assert (await receive_event(websocket))["status"] == "done"
+
+
+async def test_listener_connects_once_postgresql_accepts_connections_again(settings, monkeypatch):
+    connect_to_database = psycopg.AsyncConnection.connect
+    refusals = [psycopg.OperationalError(), psycopg.OperationalError()]
+
+    async def connect_after_refusals(*arguments, **options):
+        if refusals:
+            raise refusals.pop()
+        return await connect_to_database(*arguments, **options)
+
+    monkeypatch.setattr(psycopg.AsyncConnection, "connect", connect_after_refusals)
+    monkeypatch.setattr("wearcast.fittings.events.RECONNECT_DELAY_SECONDS", 0)
+    broker = EventBroker(settings.database_url)
+
+    with broker.subscribe(uuid4()) as queue:
+        async with broker.run_listener():
+            event = await asyncio.wait_for(queue.get(), WAIT_TIMEOUT_SECONDS)
+
+    assert (event.type, refusals) == ("ready", [])

@@ -43,7 +43,8 @@ export function ComparisonSlider({ beforeSource }: Props): ReactElement {
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // VoiceOver offers its adjust gesture for this role, but not for role="slider".
+        accessibilityRole="adjustable"
         accessibilityLabel="Before and after"
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => {

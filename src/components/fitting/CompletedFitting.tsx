@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md },
   label: { right: spacing.sm, bottom: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
 });

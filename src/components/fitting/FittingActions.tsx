@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getErrorCodeMessage } from '../../api/errorMessages';
 import type { Item, Outfit } from '../../api/generated';
@@ -12,6 +12,9 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { useStartFitting } from './useStartFitting';
+
+/** Above this font scale, the labels do not fit side by side. */
+const MAX_ROW_FONT_SCALE = 1.2;
 
 type Props = {
   items: Item[];
@@ -26,6 +29,7 @@ export function FittingActions(props: Props): ReactElement {
   const { items, outfit, isSavingPhoto, onAddPhoto, onChooseClothes } = props;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   const hasBodyPhoto = useProfile().body_photo_url !== null;
   const { startFitting, isStarting, isAvailable, isLimitReached, quotaText } = useStartFitting();
   const canGenerate = isAvailable && isOnline && !isLimitReached;
@@ -62,7 +66,7 @@ export function FittingActions(props: Props): ReactElement {
 
   return (
     <View style={styles.actions}>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !isStacked && styles.row]}>
         <Button
           label="Quick preview"
           variant={canGenerate ? 'secondary' : 'primary'}
@@ -89,8 +93,9 @@ export function FittingActions(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  buttons: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  button: { flexGrow: 1, flexShrink: 1, width: '100%', paddingHorizontal: spacing.sm },
   // Keeps the line's height while the quota loads.
   caption: { minHeight: textStyles.small.lineHeight },
 });

@@ -5,10 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getMediaSource } from '../../api/client';
 import type { Fitting } from '../../api/generated';
 import { formatRelativeDate, toLocalDate } from '../../domain/dates';
-import { getItemName } from '../../domain/itemText';
 import { useItemList } from '../../hooks/useItemList';
+import { useRecordTitle } from '../../hooks/useRecordTitle';
 import { useToday } from '../../hooks/useToday';
-import { useOutfit } from '../../stores/closetHooks';
 import { CARD_ASPECT_RATIO, radii, spacing } from '../../styles/metrics';
 import { createStyles, useColors } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -24,8 +23,7 @@ export function FittingCard({ fitting, onPress }: Props): ReactElement {
   const colors = useColors();
   const today = useToday();
   const items = useItemList(fitting.item_ids);
-  const outfit = useOutfit(fitting.outfit_id);
-  const title = outfit?.name || items.map(getItemName).join(', ') || 'Try-on';
+  const title = useRecordTitle(fitting) || 'Try-on';
   const subtitle = {
     pending: 'Generating…',
     failed: 'Didn’t finish',

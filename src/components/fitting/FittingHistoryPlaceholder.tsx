@@ -29,7 +29,7 @@ export function FittingHistoryPlaceholder({
     <EmptyState
       illustration="fitting"
       title="See it on you, instantly"
-      message="Quick preview lays your clothes over your photo."
+      message="Quick preview works without AI."
     />
   );
 }
