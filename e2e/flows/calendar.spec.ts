@@ -72,7 +72,7 @@ test.describe('on 20 May', () => {
     await createPlan(account, '2026-05-20', await createItems(account, BASIC_CLOSET));
     await openApp(page, account);
     await expect(page.getByText('Planned for today')).toBeVisible();
-    await expect(page.getByText(/It feels like 2°, so you.ll want a coat/)).toBeVisible();
+    await expect(page.getByText(/It feels like 2°, so you’ll want a coat/)).toBeVisible();
 
     await pressButton(page, 'Wear this');
     await pressButton(page, 'Calendar');

@@ -20,7 +20,7 @@ test('sync indicator and sheet', async ({ page, account }) => {
     route.fulfill({ status: 404, json: { code: 'not_found' } }),
   );
   await setOffline(page, false);
-  await pressButton(page, "2 changes couldn't sync");
+  await pressButton(page, '2 changes couldn’t sync');
   await expect(page.getByText('Editing “Blue shirt”')).toBeVisible();
   await captureScreen(page, 'sync-rejected');
 });

@@ -26,7 +26,7 @@ export function useExportAccount(): UseMutationResult<void, Error, void> {
 }
 
 /** Sends `request`, then ends the session and removes the user's data from the device. */
-function useLeaveDevice(request: () => Promise<unknown>): UseMutationResult<void, Error, void> {
+function useEndSession(request: () => Promise<unknown>): UseMutationResult<void, Error, void> {
   const services = useServices();
   const { id: userId } = useProfile();
   return useMutation({
@@ -40,9 +40,9 @@ function useLeaveDevice(request: () => Promise<unknown>): UseMutationResult<void
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
   // Signing out must work offline. The token is then only deleted from the device.
-  return useLeaveDevice(() => Promise.allSettled([signOut({ timeout: SIGN_OUT_TIMEOUT_MS })]));
+  return useEndSession(() => Promise.allSettled([signOut({ timeout: SIGN_OUT_TIMEOUT_MS })]));
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  return useLeaveDevice(() => deleteAccount());
+  return useEndSession(() => deleteAccount());
 }

@@ -1,9 +1,8 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 
-import { getErrorMessage } from '../api/errorMessages';
 import { getErrorCode } from '../api/errors';
 import { likePost, type Post, savePost, unlikePost, unsavePost } from '../api/generated';
-import { showToast } from '../stores/toastStore';
+import { showErrorToast } from '../stores/toastStore';
 import { postKeys, removeListedPost, updateCachedPost } from './postCache';
 import { queryClient } from './queryClient';
 
@@ -46,7 +45,7 @@ export function usePostReaction(post: Post, reaction: Reaction): [Post, (isSet: 
       }
     },
     onError(error) {
-      showToast(getErrorMessage(error));
+      showErrorToast(error);
       if (getErrorCode(error) === 'not_found') {
         removeListedPost(post.id);
       }

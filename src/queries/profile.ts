@@ -3,6 +3,7 @@ import { getCalendars } from 'expo-localization';
 
 import { getProfile, type ProfileUpdate, updateProfile } from '../api/generated';
 import { uploadPhoto } from '../api/uploadPhoto';
+import { MINUTE_MS } from '../domain/dates';
 import { useServices } from '../services/ServicesContext';
 import { setProfile } from '../stores/sessionStore';
 import { clearBodyPhotoCopies } from './fittings';
@@ -10,16 +11,22 @@ import { queryClient } from './queryClient';
 
 const PROFILE_KEY = ['profile'];
 /** Shorter than the life of the signed photo URLs in the profile. */
-const REFRESH_INTERVAL_MS = 30 * 60_000;
+const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
 
 const PHOTO_FIELDS = { avatar: 'avatar_path', body: 'body_photo_path' } as const;
 
 export type ProfilePhotoPurpose = keyof typeof PHOTO_FIELDS;
 
 async function saveProfile(body: ProfileUpdate): Promise<void> {
-  // A refresh in flight would overwrite the result with the older profile.
+  const { data: profile } = await updateProfile({ body });
+  // A refresh that started before the update was committed would restore the older profile.
   await queryClient.cancelQueries({ queryKey: PROFILE_KEY, exact: true });
-  setProfile((await updateProfile({ body })).data);
+  setProfile(profile);
+}
+
+/** Fetches the profile again, which renews its signed photo URLs. */
+export function refetchProfile(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: PROFILE_KEY, exact: true });
 }
 
 /** Keeps the stored profile fresh, and its `time_zone` equal to the device's. Mount it once. */

@@ -21,7 +21,7 @@ it('uses a confident cutout', async () => {
 });
 
 it('keeps a doubtful cutout but defaults to the original', async () => {
-  api.cutOut.mockResolvedValue({ cutout_path: 'cutout.webp', is_confident: false });
+  api.createCutout.mockResolvedValue({ cutout_path: 'cutout.webp', is_confident: false });
 
   expect(await processItemPhoto(options)).toMatchObject({
     cutout_path: 'cutout.webp',
@@ -30,7 +30,7 @@ it('keeps a doubtful cutout but defaults to the original', async () => {
 });
 
 it('returns the original when the cutout fails', async () => {
-  api.cutOut.mockImplementation(rejectAsNetworkError);
+  api.createCutout.mockImplementation(rejectAsNetworkError);
 
   expect(await processItemPhoto(options)).toMatchObject({ cutout_path: null, use_cutout: false });
 });

@@ -1,14 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
 
 import { getWeather, type Profile } from '../api/generated';
 import { MINUTE_MS } from '../domain/dates';
-import { ServicesContext } from '../services/ServicesContext';
-import type { Services } from '../services/types';
 import { startSession } from '../stores/sessionStore';
 import { buildProfile, buildWeather } from '../testing/builders';
+import { createQueryWrapper } from '../testing/queryWrapper';
 import { queryClient } from './queryClient';
 import { clearWeatherCache, useWeather } from './weather';
 
@@ -22,14 +20,9 @@ const requestWeather = getWeather as jest.Mock;
 const getCoordinates = jest.fn();
 
 function renderWeather(overrides: Partial<Profile> = {}) {
-  const services = { location: { getCoordinates }, crashReports: {} } as unknown as Services;
   const profile = buildProfile({ id: 'user-1', location_mode: 'device', ...overrides });
   startSession({ token: 'token', profile });
-  const wrapper = ({ children }: { children: ReactNode }) => (
-    <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-    </ServicesContext>
-  );
+  const wrapper = createQueryWrapper({ location: { getCoordinates }, crashReports: {} });
   return renderHook(useWeather, { wrapper }).result;
 }
 

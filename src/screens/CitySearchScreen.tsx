@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../api/errorMessages';
 import type { City } from '../api/generated';
 import { CityResults } from '../components/account/CityResults';
 import { NavigationHeader } from '../components/common/NavigationHeader';
@@ -10,7 +9,7 @@ import { ScreenContent } from '../components/common/ScreenContent';
 import { SearchField } from '../components/common/SearchField';
 import type { StackScreenProps } from '../navigation/types';
 import { useUpdateProfile } from '../queries/profile';
-import { showToast } from '../stores/toastStore';
+import { showErrorToast } from '../stores/toastStore';
 import { spacing } from '../styles/metrics';
 
 export function CitySearchScreen({ navigation }: StackScreenProps<'CitySearch'>): ReactElement {
@@ -22,7 +21,7 @@ export function CitySearchScreen({ navigation }: StackScreenProps<'CitySearch'>)
       { location_mode: 'city', city_name: name, lat, lon },
       {
         onSuccess: () => navigation.goBack(),
-        onError: (error) => showToast(getErrorMessage(error)),
+        onError: showErrorToast,
       },
     );
   }

@@ -11,7 +11,7 @@ import { TextField } from '../components/common/TextField';
 import { extractVerificationCode, VERIFICATION_CODE_LENGTH } from '../domain/accountFields';
 import type { StackScreenProps } from '../navigation/types';
 import { useResendMail, useVerifyMail } from '../queries/auth';
-import { showToast } from '../stores/toastStore';
+import { showErrorToast, showToast } from '../stores/toastStore';
 import { spacing } from '../styles/metrics';
 import { textStyles } from '../styles/typography';
 
@@ -32,7 +32,7 @@ export function VerifyEmailScreen({ route }: StackScreenProps<'VerifyEmail'>): R
   function resendCode(): void {
     resendMail.mutate(undefined, {
       onSuccess: () => showToast('We sent you a new email'),
-      onError: (error) => showToast(getErrorMessage(error)),
+      onError: showErrorToast,
     });
   }
 

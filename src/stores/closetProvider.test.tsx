@@ -74,7 +74,7 @@ it('tells the user when an edit cannot be stored', async () => {
 
   await act(async () => closet.current.actions.deleteItem('shirt'));
 
-  expect(useToastStore.getState().toast.message).toContain("We couldn't save to this phone");
+  expect(useToastStore.getState().toast.message).toContain('We couldn’t save to this phone');
 });
 
 it('stores nothing more once clearClosetData has run under a mounted provider', async () => {

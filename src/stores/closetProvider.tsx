@@ -60,7 +60,7 @@ function useStorageWarning(engine: SyncEngine | null): void {
     () =>
       engine?.store.subscribe((state, previous) => {
         if (state.hasStorageFailed && !previous.hasStorageFailed) {
-          showToast("We couldn't save to this phone. Free up some space and keep the app open.");
+          showToast('We couldn’t save to this phone. Free up some space and keep the app open.');
         }
       }),
     [engine],

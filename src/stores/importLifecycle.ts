@@ -3,23 +3,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { FileService } from '../services/types';
 import { type ImportQueue, type ImportQueueDependencies, startImportQueue } from './importQueue';
 import { deleteStoredDrafts } from './importStorage';
+import { createInstanceRegistry } from './instanceRegistry';
 
-// Two queues must never write one user's drafts at once, so each waits for its predecessor.
-const queuesByUserId = new Map<string, Promise<ImportQueue>>();
+const queues = createInstanceRegistry<ImportQueue>();
 
 export function openImportQueue(
   dependencies: Omit<ImportQueueDependencies, 'storage'>,
 ): Promise<ImportQueue> {
-  const queue = closeImportQueue(dependencies.userId).then(() =>
+  return queues.startInstance(dependencies.userId, () =>
     startImportQueue({ ...dependencies, storage: AsyncStorage }),
   );
-  queuesByUserId.set(dependencies.userId, queue);
-  return queue;
 }
 
 /** Stops the uploads and keeps the drafts for the next sign-in. */
-export async function closeImportQueue(userId: string): Promise<void> {
-  await Promise.allSettled([queuesByUserId.get(userId)?.then((queue) => queue.stop())]);
+export function closeImportQueue(userId: string): Promise<void> {
+  return queues.stopInstance(userId);
 }
 
 /** Stops the uploads and deletes the user's drafts and their photos from the device. */

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { Profile } from '../api/generated';
+import { dismissToast } from './toastStore';
 
 export type Session = { token: string; profile: Profile };
 
@@ -50,13 +51,16 @@ export function setProfile(profile: Profile): void {
   }));
 }
 
+function clearSession(expiredEmail: string | null): void {
+  // A toast can name the user's records, and its action would run in the next user's session.
+  dismissToast();
+  useSessionStore.setState({ session: null, expiredEmail });
+}
+
 export function expireSession(): void {
-  useSessionStore.setState(({ session }) => ({
-    session: null,
-    expiredEmail: session?.profile.email ?? null,
-  }));
+  clearSession(useSessionStore.getState().session?.profile.email ?? null);
 }
 
 export function endSession(): void {
-  useSessionStore.setState({ session: null, expiredEmail: null });
+  clearSession(null);
 }

@@ -5,6 +5,7 @@ import { client } from '../api/generated/client.gen';
 import { startImportQueue } from '../stores/importQueue';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
+import { createStubAdapter } from './stubAdapter';
 
 export const BLUE_SHIRT_TAGS: TagSuggestion = {
   name: 'Blue shirt',
@@ -34,22 +35,22 @@ export function stubPhotoApi() {
   type Stub = (config: InternalAxiosRequestConfig) => Promise<unknown>;
   const upload = jest.fn<ReturnType<Stub>, Parameters<Stub>>(async () => ({ path: 'photo.jpg' }));
   const tag = jest.fn<ReturnType<Stub>, Parameters<Stub>>(async () => BLUE_SHIRT_TAGS);
-  const cutOut = jest.fn<ReturnType<Stub>, Parameters<Stub>>(async () => ({
+  const createCutout = jest.fn<ReturnType<Stub>, Parameters<Stub>>(async () => ({
     cutout_path: 'cutout.webp',
     is_confident: true,
   }));
   const stubsByUrl: Record<string, Stub> = {
     '/media': upload,
     '/ai/tags': tag,
-    '/ai/cutouts': cutOut,
+    '/ai/cutouts': createCutout,
   };
   client.setConfig({
-    async adapter(config) {
-      const data = await stubsByUrl[config.url!]!(config);
-      return { data, status: 200, statusText: '', headers: {}, config };
-    },
+    adapter: createStubAdapter(async (config) => ({
+      status: 200,
+      data: await stubsByUrl[config.url!]!(config),
+    })),
   });
-  return { upload, tag, cutOut };
+  return { upload, tag, createCutout };
 }
 
 /** A phone's storage, files and closet, which outlive the queues that are started on it. */

@@ -1,5 +1,3 @@
-import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
-
 import type { SyncResponse } from '../api/generated';
 import { createClient } from '../api/generated/client';
 import { createClosetStorage } from '../sync/closetStorage';
@@ -7,11 +5,9 @@ import { startSyncEngine } from '../sync/syncEngine';
 import { buildSnapshot, buildSyncResponse } from './closetBuilders';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
+import { createStubAdapter, type StubReply } from './stubAdapter';
 
-export const NOW = Date.parse('2026-06-01T08:00:00.000Z');
-
-/** A reply without `status` is a network error. */
-export type StubReply = { status?: number; data?: unknown };
+const NOW = Date.parse('2026-06-01T08:00:00.000Z');
 
 /** Starts an engine whose stored snapshot holds `records`, with every dependency stubbed. */
 export async function startTestEngine(records: Partial<SyncResponse> = {}) {
@@ -27,15 +23,10 @@ export async function startTestEngine(records: Partial<SyncResponse> = {}) {
   const fileContents = new Map<string, Blob>();
   const storage = createMemoryStorage(new Map(), beforeStorageWrite);
 
-  async function sendRequest(config: InternalAxiosRequestConfig) {
+  const adapter = createStubAdapter((config) => {
     requests.push(`${config.method?.toUpperCase()} ${config.url}`);
-    const { status, data } = await (config.method === 'get' ? replyToPull() : replyToWrite());
-    const response = status ? { status, data, statusText: '', headers: {}, config } : undefined;
-    if (!response || response.status >= 400) {
-      throw new AxiosError(`Request failed with status ${status}`, '', config, null, response);
-    }
-    return response;
-  }
+    return config.method === 'get' ? replyToPull() : replyToWrite();
+  });
 
   function scheduleTimer(_callback: () => void, delayMs: number) {
     const timer = { delayMs };
@@ -49,7 +40,7 @@ export async function startTestEngine(records: Partial<SyncResponse> = {}) {
     userId: 'user-1',
     storage,
     files: createMemoryFiles(fileContents, download),
-    client: createClient({ adapter: sendRequest }),
+    client: createClient({ adapter }),
     getMediaUrl: (relativeUrl) => relativeUrl,
     clock: { getTime: () => NOW, schedule: scheduleTimer },
   });

@@ -26,9 +26,9 @@ export function ProfilePhotoEditor({ purpose, children }: Props): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function savePhoto(uri: string | null): void {
-    setPhoto.mutate(uri, {
-      onError: (error) =>
-        showToast(getErrorMessage(error), { label: 'Retry', onPress: () => savePhoto(uri) }),
+    // An upload can outlast the screen, and `mutate` drops its callbacks on unmount.
+    setPhoto.mutateAsync(uri).catch((error: unknown) => {
+      showToast(getErrorMessage(error), { label: 'Retry', onPress: () => savePhoto(uri) });
     });
   }
 

@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { Post, ReportReason } from '../../api/generated';
 import { useBlockAuthor } from '../../queries/blocks';
 import { useDeletePost, useReportPost } from '../../queries/posts';
 import { useServices } from '../../services/ServicesContext';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -17,7 +16,11 @@ const REASONS: { reason: ReportReason; icon: IconName; description: string }[] =
   { reason: 'other', icon: 'flag-outline', description: 'It doesn’t belong here' },
 ];
 
-type Props = { post: Post; onRemoved: () => void };
+type Props = { post: Post; onRemoved?: () => void };
+
+function showOutcome(request: Promise<unknown>, successMessage: string): void {
+  request.then(() => showToast(successMessage), showErrorToast);
+}
 
 /** Deletes one's own post; reports someone else's, or blocks its author. */
 export function PostMenu({ post, onRemoved }: Props): ReactElement {
@@ -27,18 +30,13 @@ export function PostMenu({ post, onRemoved }: Props): ReactElement {
   const reportPost = useReportPost(post.id);
   const blockAuthor = useBlockAuthor(post.id);
 
-  const buildCallbacks = (successMessage: string) => ({
-    onSuccess(): void {
-      showToast(successMessage);
-      onRemoved();
-    },
-    onError: (error: Error): void => showToast(getErrorMessage(error)),
-  });
+  // `onRemoved` runs only while the menu is mounted; the toast must also show after that.
+  const callbacks = { onSuccess: () => onRemoved?.() };
 
   async function confirmDeletion(): Promise<void> {
     const options = { title: 'Delete this post?', confirmLabel: 'Delete', isDestructive: true };
     if (await dialogs.requestConfirmation(options)) {
-      deletePost.mutate(undefined, buildCallbacks('Post deleted'));
+      showOutcome(deletePost.mutateAsync(undefined, callbacks), 'Post deleted');
     }
   }
 
@@ -63,14 +61,18 @@ export function PostMenu({ post, onRemoved }: Props): ReactElement {
       label: 'Hide posts from this person',
       description: 'You can undo this in Settings',
       icon: 'eye-off-outline',
-      onPress: () => blockAuthor.mutate(undefined, buildCallbacks('You won’t see their posts')),
+      onPress: () =>
+        showOutcome(blockAuthor.mutateAsync(undefined, callbacks), 'You won’t see their posts'),
     },
   ];
   const reportActions = REASONS.map(({ reason, ...action }) => ({
     ...action,
     label: REPORT_REASON_LABELS[reason],
     onPress: () =>
-      reportPost.mutate(reason, buildCallbacks('Thanks. You won’t see that post again.')),
+      showOutcome(
+        reportPost.mutateAsync(reason, callbacks),
+        'Thanks. You won’t see that post again.',
+      ),
   }));
   const closeSheet = (): void => setVisibleSheet(null);
 

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { ReportedPost } from '../../api/generated';
 import { zReportReason } from '../../api/generated/zod.gen';
 import { formatCount } from '../../domain/text';
 import { type ModerationDecision, useModeratePost } from '../../queries/moderation';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 import { radii, spacing } from '../../styles/metrics';
 import { createStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -36,7 +35,7 @@ export function ReportedPostCard({ post }: Props): ReactElement {
       await moderatePost.mutateAsync(decision);
       showToast(DECISION_MESSAGES[decision]);
     } catch (error) {
-      showToast(getErrorMessage(error));
+      showErrorToast(error);
     }
   }
 

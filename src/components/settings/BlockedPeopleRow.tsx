@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import { useBlockedCount, useClearBlocks } from '../../queries/blocks';
 import { useServices } from '../../services/ServicesContext';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast } from '../../stores/toastStore';
 import { ListRow } from '../common/ListRow';
 
 export function BlockedPeopleRow(): ReactElement {
@@ -17,7 +16,7 @@ export function BlockedPeopleRow(): ReactElement {
       confirmLabel: 'Show all',
     });
     if (isConfirmed) {
-      clearBlocks.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error)) });
+      clearBlocks.mutate(undefined, { onError: showErrorToast });
     }
   }
 

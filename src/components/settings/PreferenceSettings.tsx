@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { ProfileUpdate } from '../../api/generated';
 import { usePermissionPrompt } from '../../hooks/usePermissionPrompt';
 import { useUpdateProfile } from '../../queries/profile';
 import { useServices } from '../../services/ServicesContext';
 import { useProfile } from '../../stores/sessionStore';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast } from '../../stores/toastStore';
 import { TemperatureUnitPicker } from '../account/TemperatureUnitPicker';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -25,7 +24,7 @@ export function PreferenceSettings(): ReactElement {
   const profile = { ...useProfile(), ...(updateProfile.isPending && updateProfile.variables) };
 
   function savePreference(changes: ProfileUpdate): void {
-    updateProfile.mutate(changes, { onError: (error) => showToast(getErrorMessage(error)) });
+    updateProfile.mutateAsync(changes).catch(showErrorToast);
   }
 
   async function changeLocationMode(isDeviceMode: boolean): Promise<void> {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import { formatCount } from '../../domain/text';
 import { useDeleteAccount, useSignOut } from '../../queries/account';
 import { useServices } from '../../services/ServicesContext';
 import { useSyncStatus } from '../../stores/closetHooks';
 import { useImportDrafts } from '../../stores/importHooks';
 import { useProfile } from '../../stores/sessionStore';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast } from '../../stores/toastStore';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 
@@ -16,8 +15,8 @@ export function SessionSettings(): ReactElement {
   const { email } = useProfile();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
-  const { unsentCount, rejectedEntries } = useSyncStatus();
-  const unsavedCount = unsentCount + rejectedEntries.length + useImportDrafts().length;
+  const { unsentCount } = useSyncStatus();
+  const unsavedCount = unsentCount + useImportDrafts().length;
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -43,7 +42,7 @@ export function SessionSettings(): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteAccount.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error)) });
+      deleteAccount.mutate(undefined, { onError: showErrorToast });
     }
   }
 

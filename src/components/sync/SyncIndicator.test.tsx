@@ -66,7 +66,7 @@ describe('with a rejected entry', () => {
     engine.replyToWrite.mockReturnValue({ status: 422, data: { code: 'item_limit_reached' } });
     await engine.sync();
     await renderIndicator();
-    await pressButton("1 change couldn't sync");
+    await pressButton('1 change couldn’t sync');
   });
 
   it('names the edit and the reason', () => {

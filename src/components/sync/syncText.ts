@@ -16,9 +16,9 @@ export type SyncSummary = {
 const REJECTION_REASONS: Partial<Record<ErrorCode, string>> = {
   item_limit_reached: 'Your closet is full. Delete some items, then retry.',
   outfit_limit_reached: 'You have no room for more outfits. Delete some, then retry.',
-  media_not_found: "We couldn't find its photo. Discard this and add the photo again.",
+  media_not_found: 'We couldn’t find its photo. Discard this and add the photo again.',
   not_found: 'It needs something that is no longer in your closet.',
-  validation_failed: "Some of its details weren't accepted.",
+  validation_failed: 'Some of its details weren’t accepted.',
 };
 
 export function summarizeSyncStatus(status: Omit<SyncStatus, 'refresh'>): SyncSummary {
@@ -28,7 +28,7 @@ export function summarizeSyncStatus(status: Omit<SyncStatus, 'refresh'>): SyncSu
   if (rejectedEntries.length > 0) {
     return {
       icon: 'cloud-alert',
-      title: `${formatCount(rejectedEntries.length, 'change')} couldn't sync`,
+      title: `${formatCount(rejectedEntries.length, 'change')} couldn’t sync`,
       message: 'Anything listed here stays on this phone until you retry or discard it.',
       needsAttention: true,
     };
@@ -36,7 +36,7 @@ export function summarizeSyncStatus(status: Omit<SyncStatus, 'refresh'>): SyncSu
   if (hasStorageFailed) {
     return {
       icon: 'cellphone-remove',
-      title: "We couldn't save to this phone",
+      title: 'We couldn’t save to this phone',
       message: 'Free up some space, and keep Wearcast open until your changes have synced.',
       needsAttention: true,
     };
@@ -44,17 +44,17 @@ export function summarizeSyncStatus(status: Omit<SyncStatus, 'refresh'>): SyncSu
   if (!isOnline) {
     return {
       icon: 'cloud-off-outline',
-      title: unsentCount > 0 ? `Offline, ${unsentTitle}` : "You're offline",
+      title: unsentCount > 0 ? `Offline, ${unsentTitle}` : 'You’re offline',
       message:
-        "Your closet works as usual. Changes are kept here and sync when you're back online.",
+        'Your closet works as usual. Changes are kept here and sync when you’re back online.',
       needsAttention: false,
     };
   }
   if (hasSyncFailed) {
     return {
       icon: 'cloud-off-outline',
-      title: unsentCount > 0 ? unsentTitle : "We can't reach Wearcast",
-      message: "Changes are kept on this phone, and we'll keep trying.",
+      title: unsentCount > 0 ? unsentTitle : 'We can’t reach Wearcast',
+      message: 'Changes are kept on this phone, and we’ll keep trying.',
       needsAttention: false,
     };
   }

@@ -7,7 +7,7 @@ it.each([
   [{ top: 3, bottom: 3 }, 15, DRY, null],
   [{ top: 4, bottom: 3, outerwear: 5, shoes: 3 }, 2, DRY, null],
   [{ dress: 2, bag: 5, accessory: 5 }, 24, DRY, null],
-  [{ top: 4, bottom: 4 }, 6, DRY, "It feels like 6°, so you'll want a coat or jacket."],
+  [{ top: 4, bottom: 4 }, 6, DRY, 'It feels like 6°, so you’ll want a coat or jacket.'],
   [{ dress: 1 }, 15, DRY, 'This may be too light for 15°.'],
   [{ dress: 4, outerwear: 2 }, 2, DRY, 'This may be too light for 2°.'],
   [{ dress: 4, outerwear: 5, shoes: 1 }, 2, DRY, 'This may be too light for 2°.'],

@@ -56,7 +56,7 @@ export function getWeatherWarning(
 ): string | null {
   const temperature = formatTemperature(conditions.feelsC, unit);
   if (isOuterwearMissing(items, conditions.feelsC)) {
-    return `It feels like ${temperature}, so you'll want a coat or jacket.`;
+    return `It feels like ${temperature}, so you’ll want a coat or jacket.`;
   }
   const mismatch = findWarmthMismatch(items, conditions.feelsC);
   if (mismatch) return `This may be too ${mismatch.direction} for ${temperature}.`;
