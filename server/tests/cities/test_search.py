@@ -65,6 +65,23 @@ def test_region_or_country_narrows_search(query):
     assert find_cities(query)[0] == ("Paris", "United States")
 
 
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("Vancouver, BC", "Vancouver"),
+        ("München, Bayern", "Munich"),
+        ("Austin TX 78701", "Austin"),
+    ],
+)
+def test_unknown_area_is_ignored(query, expected):
+    assert find_cities(query)[0][0] == expected
+
+
+@pytest.mark.parametrize("name", ["Venice", "Cancún", "Islamabad", "Zaragoza"])
+def test_own_name_precedes_alternate_name_of_larger_city(name):
+    assert find_cities(name)[0][0] == name
+
+
 def test_small_city_with_exact_name_is_not_crowded_out():
     assert ("Bo", "Sierra Leone") in find_cities("bo")
 

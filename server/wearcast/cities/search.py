@@ -6,7 +6,7 @@ from array import array
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterator
 from functools import cache
-from itertools import chain, islice
+from itertools import islice
 from pathlib import Path
 
 from anyascii import anyascii
@@ -64,33 +64,41 @@ class CityIndex:
             f" {word}" in " " + self.cities[index].rpartition("\t")[2] for word in area_words
         )
 
-    def match_whole_name(self, name: str) -> list[int]:
-        tables = (self.primary_names, self.alternate_names)
+    def match_whole_name(self, names: LineTable, words: list[str]) -> list[int]:
+        """Return the cities that the first of `words` name, in an area that the others name.
+
+        Each split is tried, the longest name first: "paris texas" is also Paris in Texas.
+        """
         return [
-            index for names in tables for index in sorted(find_city_indexes(names, f"{name}\t"))
+            index
+            for word_count in range(len(words), 0, -1)
+            for index in sorted(find_city_indexes(names, " ".join(words[:word_count]) + "\t"))
+            if self.is_in_area(index, words[word_count:])
         ]
 
-    def match_name_and_area(self, words: list[str]) -> Iterator[int]:
-        """Try each split of `words`: "paris texas" is also Paris in an area named Texas."""
-        for word_count in range(1, len(words)):
-            for index in self.match_whole_name(" ".join(words[:word_count])):
-                if self.is_in_area(index, words[word_count:]):
-                    yield index
+    def match_words(self, words: list[str]) -> list[int]:
+        """Return up to `MAX_RESULT_COUNT` cities. A lower index is a larger population."""
+        prefix = " ".join(words)
+        primary_matches = self.match_whole_name(self.primary_names, words)
+        alternate_matches = self.match_whole_name(self.alternate_names, words)
+        prefix_matches = sorted(find_city_indexes(self.primary_names, prefix))
+        # Whole names are selected first, or larger cities would crowd out one such as Bo.
+        candidates = primary_matches + alternate_matches + prefix_matches
+        # The last resort, because nicknames such as "New York van Java" match unrelated cities.
+        candidates = candidates or sorted(find_city_indexes(self.alternate_names, prefix))
+        indexes = sorted(islice(dict.fromkeys(candidates), MAX_RESULT_COUNT))
+        if primary_matches:
+            # Dayton was once called Venice, and must not precede the smaller city of that name.
+            indexes.sort(key=lambda index: index not in primary_matches + prefix_matches)
+        return indexes
 
     def find_cities(self, query: str) -> list[City]:
-        name = normalize_name(query)
-        if not name:
-            return []
-        # Whole names are selected first, or larger cities would crowd out one such as Bo.
-        indexes = self.match_whole_name(name) + sorted(
-            chain(
-                find_city_indexes(self.primary_names, name), self.match_name_and_area(name.split())
-            )
-        )
-        # The last resort, because nicknames such as "New York van Java" match unrelated cities.
-        indexes = indexes or sorted(find_city_indexes(self.alternate_names, name))
-        selected_indexes = islice(dict.fromkeys(indexes), MAX_RESULT_COUNT)
-        return [self.get_city(index) for index in sorted(selected_indexes)]
+        words = normalize_name(query).split()
+        # The list lacks some spellings of an area, such as "BC". The name alone finds that city.
+        for word_count in range(len(words), 0, -1):
+            if indexes := self.match_words(words[:word_count]):
+                return [self.get_city(index) for index in indexes]
+        return []
 
 
 @cache
