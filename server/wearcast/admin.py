@@ -7,8 +7,8 @@ from argparse import ArgumentParser, Namespace
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from wearcast.accounts.email_addresses import normalize_email
 from wearcast.accounts.models import User
-from wearcast.accounts.schemas import normalize_email
 from wearcast.database import create_database_engine
 from wearcast.settings import DatabaseSettings
 from wearcast.sync.cursor import rotate_epoch

@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 from httpx import ASGITransport, AsyncClient
 
-from tests.accounts.conftest import AuthClient
+from tests.accounts.conftest import PASSWORD_HASH, AuthClient
 from wearcast.accounts.passwords import hash_password
 
 
@@ -24,6 +24,20 @@ async def test_email_ignores_case_and_surrounding_spaces(auth, account):
     response = await auth.sign_in(" Ana@Example.com ")
 
     assert response.json()["profile"]["id"] == str(account.id)
+
+
+@pytest.mark.parametrize(
+    ("typed_email", "stored_email"),
+    [
+        ("o’neil@example.com", "o'neil@example.com"),
+        ("İpek@example.com", "ipek@example.com"),
+        ("ａｎａ＠ｅｘａｍｐｌｅ．ｃｏｍ", "ana@example.com"),
+    ],
+)
+async def test_email_ignores_keyboard_substitutions(auth, create_user, typed_email, stored_email):
+    await create_user(email=stored_email, password_hash=PASSWORD_HASH)
+
+    assert (await auth.sign_in(typed_email)).status_code == 200
 
 
 async def test_password_ignores_unicode_composition(auth, create_user):

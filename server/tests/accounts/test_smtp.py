@@ -1,6 +1,7 @@
 import email
 import email.policy
 from contextlib import contextmanager
+from dataclasses import replace
 
 import pytest
 from aiosmtpd.controller import Controller
@@ -72,6 +73,16 @@ async def test_each_part_has_link_and_code(envelope, subtype):
 
 async def test_link_is_not_wrapped_in_transit(envelope):
     assert f"\r\n{URL}\r\n".encode() in envelope.content
+
+
+async def test_international_domain_needs_no_smtputf8():
+    inbox = Inbox()
+    mail = replace(MAIL, recipient="ana@bücher.example.com")
+
+    with run_smtp_server(inbox, enable_SMTPUTF8=False) as port:
+        await create_mailer(f"smtp://127.0.0.1:{port}").send_mail(mail)
+
+    assert inbox.envelopes[0].rcpt_tos == ["ana@xn--bcher-kva.example.com"]
 
 
 async def test_credentials_are_not_sent_without_tls():

@@ -113,8 +113,10 @@ async def redeem_magic_link(
         raise InvalidMagicLinkError
     if verification.password is MISSING:
         password_hash = link.password_hash
+    elif verification.password is None:
+        password_hash = None
     else:
-        password_hash = verification.password and await hash_password(verification.password)
+        password_hash = await hash_password(verification.password)
 
     deleted_token_hashes = await session.scalars(
         delete(MagicLink).where(MagicLink.email == link.email).returning(MagicLink.token_hash)

@@ -4,9 +4,9 @@ from typing import Annotated, Self
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from email_validator import validate_email
 from pydantic import MISSING, AfterValidator, Field, model_validator
 
+from wearcast.accounts.email_addresses import normalize_email
 from wearcast.accounts.models import LocationMode, TemperatureUnit
 from wearcast.media.schemas import MediaPath
 from wearcast.schemas import Latitude, Longitude, RequestSchema, ResponseSchema, Text, VerbatimText
@@ -14,12 +14,6 @@ from wearcast.schemas import Latitude, Longitude, RequestSchema, ResponseSchema,
 MAX_PASSWORD_LENGTH = 128
 
 get_time_zone_names = cache(available_timezones)
-
-
-def normalize_email(value: str) -> str:
-    # test_environment only admits the reserved .test domain, which staging mail servers use.
-    address = validate_email(value.lower(), check_deliverability=False, test_environment=True)
-    return address.normalized
 
 
 def check_time_zone(value: str) -> str:
@@ -70,8 +64,8 @@ class MagicLinkVerification(RequestSchema):
 
     @model_validator(mode="after")
     def require_token_or_code(self) -> Self:
-        has_token = self.token is not None
-        if (self.email is None) != has_token or (self.code is None) != has_token:
+        given_fields = set(self.model_dump(exclude={"password"}, exclude_none=True))
+        if given_fields not in ({"token"}, {"email", "code"}):
             raise ValueError("send either token, or email and code")
         return self
 
@@ -119,7 +113,9 @@ class ProfileUpdate(RequestSchema):
 
     @model_validator(mode="after")
     def require_coordinate_pair(self) -> Self:
-        if type(self.lat) is not type(self.lon):
+        is_set_together = isinstance(self.lat, float) and isinstance(self.lon, float)
+        # Otherwise both are null or both are omitted.
+        if not is_set_together and self.lat != self.lon:
             raise ValueError("lat and lon must be set or cleared together")
         return self
 

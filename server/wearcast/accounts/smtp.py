@@ -8,6 +8,7 @@ from urllib.parse import unquote
 
 import aiosmtplib
 
+from wearcast.accounts.email_addresses import encode_email
 from wearcast.accounts.mail import Mail
 from wearcast.errors import ApiError, ErrorCode
 from wearcast.settings import MailSettings
@@ -28,7 +29,7 @@ class SmtpMailer:
     def build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage(MESSAGE_POLICY)
         message["From"] = self.sender
-        message["To"] = mail.recipient
+        message["To"] = encode_email(mail.recipient)
         message["Subject"] = mail.subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=parseaddr(self.sender)[1].rpartition("@")[2])
