@@ -1,14 +1,20 @@
+import asyncio
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import select, text, update
 
+from tests.closet_client import build_item_body
 from tests.images import build_jpeg
 from wearcast.database import Base
+from wearcast.items.schemas import ItemCreate
+from wearcast.items.service import create_item
 from wearcast.media.cleanup import remove_unused_media
 from wearcast.media.images import transcode_image
 from wearcast.media.models import MediaFile, MediaPurpose
 from wearcast.media.service import store_media
+from wearcast.sync.writer import lock_closet
 
 
 @pytest.fixture
@@ -55,6 +61,31 @@ async def test_retention_starts_when_last_reference_ends(closet, run_cleanup_aft
     await closet.delete_record("items", item_id)
 
     assert await run_cleanup_after(days=1) == [closet.photo_path]
+
+
+async def wait_until_session_blocks_another(session):
+    is_blocking = text(
+        "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
+    )
+    async with asyncio.timeout(30):
+        while not await session.scalar(is_blocking):  # noqa: ASYNC110
+            await asyncio.sleep(0.01)
+
+
+async def test_expiring_upload_that_is_referenced_during_job_keeps_owner(
+    context, closet, session, travel, run_cleanup_after
+):
+    await run_cleanup_after()
+    travel.shift(timedelta(days=7))
+    body = ItemCreate(**build_item_body(closet.photo_path))
+    await create_item(await lock_closet(session, closet.user.id), uuid4(), body)
+
+    job = asyncio.create_task(remove_unused_media(context))
+    await wait_until_session_blocks_another(session)
+    await session.commit()
+    await job
+
+    assert await session.scalar(select(MediaFile.owner_id)) == closet.user.id
 
 
 async def test_files_of_rolled_back_transaction_are_removed(

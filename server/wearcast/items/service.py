@@ -7,7 +7,7 @@ from wearcast.items.links import build_requires_item_clause, stamp_records_with_
 from wearcast.items.models import ItemRecord
 from wearcast.items.schemas import ItemCreate, ItemUpdate
 from wearcast.media.models import MediaPurpose
-from wearcast.media.service import require_owned_media
+from wearcast.media.service import claim_media
 from wearcast.outfits.service import DAY_RECORD_MODELS, remove_item_from_outfits
 from wearcast.sync.merge import accept_newer_changes, build_initial_timestamps
 from wearcast.sync.writer import ClosetWriter
@@ -20,7 +20,7 @@ async def create_item(closet: ClosetWriter, item_id: UUID, body: ItemCreate) -> 
         return
     await closet.check_record_limit(ItemRecord, MAX_ITEM_COUNT, ErrorCode.ITEM_LIMIT_REACHED)
     paths = [body.photo_path, body.cutout_path]
-    await require_owned_media(closet.session, closet.owner_id, MediaPurpose.ITEM, paths)
+    await claim_media(closet.session, closet.owner_id, MediaPurpose.ITEM, paths)
 
     values = {
         **body.model_dump(),
@@ -42,7 +42,7 @@ async def update_item(closet: ClosetWriter, item_id: UUID, body: ItemUpdate) -> 
     if not changes:
         return
     paths = [changes.get("photo_path"), changes.get("cutout_path")]
-    await require_owned_media(closet.session, closet.owner_id, MediaPurpose.ITEM, paths)
+    await claim_media(closet.session, closet.owner_id, MediaPurpose.ITEM, paths)
 
     closet.update_record(item, changes)
     if item.cutout_path is None:

@@ -1,7 +1,7 @@
-"""Storing, authorising and removing images."""
+"""Storing images and authorising their use."""
 
 import secrets
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from uuid import UUID
 
 from sqlalchemy import insert, select, update
@@ -50,3 +50,22 @@ async def require_owned_media(
     )
     if missing_paths := required_paths.difference(owned_paths):
         raise MediaNotFoundError(min(missing_paths))
+
+
+async def claim_media(
+    session: AsyncSession, owner_id: UUID, purpose: MediaPurpose, paths: Collection[str | None]
+) -> None:
+    """Call `require_owned_media` for `paths` that the transaction is about to reference.
+
+    The clean-up job cannot see an uncommitted reference, so their retention period is reset too.
+    """
+    await session.execute(
+        update(MediaFile)
+        .where(
+            MediaFile.path.in_(paths),
+            MediaFile.owner_id == owner_id,
+            MediaFile.unreferenced_since.is_not(None),
+        )
+        .values(unreferenced_since=None)
+    )
+    await require_owned_media(session, owner_id, purpose, paths)
