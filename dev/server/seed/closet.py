@@ -20,8 +20,8 @@ from wearcast.media.storage import MediaStorage
 from wearcast.outfits.enums import OutfitSource
 from wearcast.outfits.schemas import OutfitCreate
 from wearcast.outfits.service import create_outfit
-from wearcast.planned_outfits.router import create_planned_outfit
 from wearcast.planned_outfits.schemas import PlannedOutfitCreate
+from wearcast.planned_outfits.service import create_planned_outfit
 from wearcast.sync.writer import ClosetWriter, lock_closet
 from wearcast.wear_logs.schemas import WearLogCreate
 from wearcast.wear_logs.service import create_wear_log
@@ -90,7 +90,7 @@ async def seed_planned_outfit(closet: ClosetWriter, outfit: SeededOutfit, planne
         outfit_id=outfit.id,
         created_at=get_current_time(),
     )
-    await create_planned_outfit(uuid4(), body, closet)
+    await create_planned_outfit(closet, uuid4(), body)
 
 
 async def seed_closet(

@@ -7,6 +7,7 @@ from wearcast.context import Context, Transaction
 from wearcast.database import release_connection
 from wearcast.feed.enums import PostStatus
 from wearcast.feed.models import PostRecord
+from wearcast.feed.queries import get_public_path
 from wearcast.media.responses import IMAGE_RESPONSES, create_image_response
 from wearcast.media.schemas import MediaPath, MediaSize
 from wearcast.media.storage import MediaNotFoundError
@@ -15,11 +16,6 @@ from wearcast.schemas import VerbatimText
 SELECT_STATUS = select(PostRecord.status).where(PostRecord.image_path == bindparam("path"))
 
 router = APIRouter(tags=["feed"])
-
-
-def get_public_path(image_path: str) -> str:
-    """Return the path to sign. Its prefix makes `get_media` refuse the signature."""
-    return f"posts/{image_path}"
 
 
 @router.get("/media/posts/{path}", response_class=Response, responses=IMAGE_RESPONSES)

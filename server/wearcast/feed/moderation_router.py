@@ -12,7 +12,7 @@ from wearcast.feed.enums import ModerationAction, PostStatus, ReportReason
 from wearcast.feed.locks import lock_post
 from wearcast.feed.models import ModerationDecision, PostRecord, Report
 from wearcast.feed.queries import SELECT_POST_CONTENT, build_post_fields
-from wearcast.feed.schemas import ReportedPost, ReportedPostPage
+from wearcast.feed.schemas import ReportCounts, ReportedPost, ReportedPostPage
 from wearcast.pagination import Cursor, PagedQuery
 from wearcast.schemas import Timestamp
 
@@ -51,8 +51,9 @@ async def list_reported_posts(
     """
     page = await REPORTED_POSTS.select_page(session, cursor, {})
     posts = [
-        ReportedPost.model_validate(
-            {**build_post_fields(row, context.media_signer), "report_counts": row}
+        ReportedPost(
+            **build_post_fields(row, context.media_signer),
+            report_counts=ReportCounts.model_validate(row),
         )
         for row in page.rows
     ]

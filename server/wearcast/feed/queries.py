@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from wearcast.errors import NotFoundError
 from wearcast.feed.enums import PostStatus
-from wearcast.feed.image_router import get_public_path
 from wearcast.feed.models import Block, Like, PostRecord, PostStyleTag, Reaction, Report, SavedPost
 from wearcast.feed.schemas import Post, PostPage
 from wearcast.media.schemas import MediaSize
@@ -66,6 +65,11 @@ SAVED_POSTS = PagedQuery(
     SELECT_POSTS.join(SavedPost).where(IS_IN_FEED, SavedPost.user_id == VIEWER_ID),
     [SavedPost.created_at, SavedPost.post_id],
 )
+
+
+def get_public_path(image_path: str) -> str:
+    """Return the path to sign. Its prefix makes `get_media` refuse the signature."""
+    return f"posts/{image_path}"
 
 
 def build_post_fields(row: Row[*tuple[Any, ...]], signer: MediaSigner) -> dict[str, Any]:

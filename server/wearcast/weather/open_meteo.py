@@ -100,13 +100,10 @@ def convert_forecast(response: ForecastResponse) -> Weather:
         raise ValueError("current.temperature_2m is null")
     # All times in the response are local to the location and have no offset.
     now = datetime.fromisoformat(response.current["time"])
-    hours = [
-        hour
-        for hour in read_series(response.hourly, HOURLY_VARIABLES, HourlyForecast, "time")
-        if -1
-        < (datetime.fromisoformat(hour.time) - now) / timedelta(hours=1)
-        <= FORECAST_HOUR_COUNT - 1
-    ]
+    all_hours = read_series(response.hourly, HOURLY_VARIABLES, HourlyForecast, "time")
+    start = now - timedelta(hours=1)
+    end = start + timedelta(hours=FORECAST_HOUR_COUNT)
+    hours = [hour for hour in all_hours if start < datetime.fromisoformat(hour.time) <= end]
     days = read_series(response.daily, DAILY_VARIABLES, DailyForecast, "date")
     today = next((day for day in days if day.date == now.date()), None)
     return Weather(
