@@ -1,10 +1,10 @@
 import { mkdir } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const SCALE = 1.25;
+const SCALE = 0.625;
 const GAP = 12;
 /** Covers a layout pass, a sheet's animation and image decoding. */
 const SETTLE_DELAY_MS = 600;
@@ -12,37 +12,56 @@ const SETTLE_DELAY_MS = 600;
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 
-// The last variant is the default, in which the test continues.
-const VARIANTS = [
+type Variant = typeof LARGE_PHONE & { colorScheme: 'light' | 'dark' };
+
+const DEFAULT_VARIANT: Variant = { ...LARGE_PHONE, colorScheme: 'light' };
+
+// The default comes last, because the test continues in it.
+const VARIANTS: Variant[] = [
   { ...SMALL_PHONE, colorScheme: 'light' },
   { ...SMALL_PHONE, colorScheme: 'dark' },
   { ...LARGE_PHONE, colorScheme: 'dark' },
-  { ...LARGE_PHONE, colorScheme: 'light' },
-] as const;
+  DEFAULT_VARIANT,
+];
+
+/** Switches the page to `variant` and returns a PNG of it at the device's pixel density. */
+export async function captureVariant(page: Page, variant = DEFAULT_VARIANT): Promise<Buffer> {
+  const { width, height, insets, colorScheme } = variant;
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  return page.screenshot();
+}
+
+/** Scales `images` and joins them side by side. The first one must be the tallest. */
+export async function joinImages(
+  images: Buffer[],
+  { scale, gap, background }: { scale: number; gap: number; background: string },
+): Promise<Sharp> {
+  const layers = [];
+  let left = 0;
+  for (const image of images) {
+    const width = Math.round((await sharp(image).metadata()).width * scale);
+    layers.push({ input: await sharp(image).resize(width).toBuffer(), left, top: 0 });
+    left += width + gap;
+  }
+  const { height } = await sharp(layers[0]!.input).metadata();
+  return sharp({ create: { width: left - gap, height, channels: 4, background } }).composite(
+    layers,
+  );
+}
 
 /** Saves the current screen in both themes and phone sizes, side by side, as `<name>.png`. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  const devtools = await page.context().newCDPSession(page);
-  const layers = [];
-  let right = VARIANTS.reduce((sum, { width }) => sum + Math.round(width * SCALE) + GAP, 0);
-  const sheetWidth = right - GAP;
-
-  for (const { width, height, insets, colorScheme } of VARIANTS) {
-    await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_DELAY_MS);
-    const scaledWidth = Math.round(width * SCALE);
-    const input = await sharp(await page.screenshot())
-      .resize(scaledWidth)
-      .toBuffer();
-    right -= scaledWidth + GAP;
-    layers.push({ input, left: right, top: 0 });
+  // When the viewport shrinks, Chromium scrolls clipped containers to the focused element.
+  await page.evaluate(() => (document.activeElement as HTMLElement | null)?.blur());
+  const images = [];
+  for (const variant of VARIANTS) {
+    images.unshift(await captureVariant(page, variant));
   }
-
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  const height = Math.ceil(LARGE_PHONE.height * SCALE) + 1;
-  await sharp({ create: { width: sheetWidth, height, channels: 3, background: '#808080' } })
-    .composite(layers)
-    .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
+  const sheet = await joinImages(images, { scale: SCALE, gap: GAP, background: '#808080' });
+  await sheet.toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
 }

@@ -19,7 +19,7 @@ import type { TabParams } from './types';
 const TAB_BAR_HEIGHT = 58;
 
 const TABS: Record<keyof TabParams, { label: string; icon: IconName; activeIcon: IconName }> = {
-  Today: { label: 'Today', icon: 'weather-sunny', activeIcon: 'white-balance-sunny' },
+  Today: { label: 'Today', icon: 'home-variant-outline', activeIcon: 'home-variant' },
   Closet: { label: 'Closet', icon: 'wardrobe-outline', activeIcon: 'wardrobe' },
   Outfits: { label: 'Outfits', icon: 'tshirt-crew-outline', activeIcon: 'tshirt-crew' },
   Fitting: { label: 'Try-On', icon: 'creation-outline', activeIcon: 'creation' },

@@ -3,6 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import { Screen } from '../components/common/Screen';
 import { ForgottenItemCard } from '../components/today/ForgottenItemCard';
+import { HourlySection } from '../components/today/HourlySection';
 import { PlannedOutfitPanel } from '../components/today/PlannedOutfitPanel';
 import { SuggestionPanel } from '../components/today/SuggestionPanel';
 import { TodayHeader } from '../components/today/TodayHeader';
@@ -88,6 +89,7 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
         main={renderOutfits()}
         onRefresh={() => Promise.all([weatherState.refresh(), syncStatus.refresh()])}
       >
+        {weather && <HourlySection hours={weather.hourly_forecast} />}
         {weather && <WeekForecast today={today} weather={weather} />}
         {weather && (
           <ForgottenItemCard date={today} weather={weather} onSelect={suggestOutfitsWith} />

@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Illustration, type IllustrationName } from '../common/Illustration';
-
-/** Below this window height, an illustration would push the page's controls out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 640;
 
 type Props = { illustration?: IllustrationName; title: string; message: string };
 
 export function PageIntroduction({ illustration, title, message }: Props): ReactElement {
   const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.introduction}>
-      {illustration && height >= MIN_ILLUSTRATED_HEIGHT && (
-        <Illustration name={illustration} height={height * 0.2} />
-      )}
+      {illustration && !isShortScreen && <Illustration name={illustration} height={height * 0.2} />}
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>

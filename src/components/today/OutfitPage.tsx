@@ -13,8 +13,8 @@ import { Touchable } from '../common/Touchable';
 import { OutfitCollage } from '../outfit/OutfitCollage';
 import { SaveOutfitButton } from './SaveOutfitButton';
 
-/** Keeps the actions visible on a 667-high screen. */
-const MIN_COLLAGE_HEIGHT = 180;
+/** Keeps the actions visible on a 568-high screen. */
+const MIN_COLLAGE_HEIGHT = 130;
 
 type Props = {
   itemIds: string[];

@@ -3,12 +3,15 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../styles/metrics';
 import { Touchable } from '../common/Touchable';
 
 const PAGE_GAP = spacing.sm;
 /** Leaves room for the edge of a neighbouring page on both sides. */
 const PAGE_WIDTH_RATIO = 0.75;
+/** A low page holds a narrow collage, so a narrower page shows more of the next one. */
+const SHORT_SCREEN_PAGE_WIDTH_RATIO = 0.62;
 
 type Props = {
   pages: ReactNode[];
@@ -20,9 +23,10 @@ type Props = {
 export function OutfitPager({ pages, activeIndex, onIndexChange }: Props): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
+  const widthRatio = useIsShortScreen() ? SHORT_SCREEN_PAGE_WIDTH_RATIO : PAGE_WIDTH_RATIO;
   const [width, setWidth] = useState(0);
 
-  const pageWidth = pages.length > 1 ? width * PAGE_WIDTH_RATIO : width - 2 * spacing.gutter;
+  const pageWidth = pages.length > 1 ? width * widthRatio : width - 2 * spacing.gutter;
   const contentWidth = pages.length * (pageWidth + PAGE_GAP) - PAGE_GAP + 2 * spacing.gutter;
 
   function getOffset(index: number): number {

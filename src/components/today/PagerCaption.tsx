@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { radii, spacing } from '../../styles/metrics';
 import { createStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -10,9 +11,10 @@ type Props = { text: string; pageCount: number; activeIndex: number };
 
 export function PagerCaption({ text, pageCount, activeIndex }: Props): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsShortScreen();
   return (
-    <View style={styles.row}>
-      <AppText variant="label" aria-live="polite" style={styles.text}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
+      <AppText variant={isCompact ? 'caption' : 'label'} aria-live="polite" style={styles.text}>
         {text}
       </AppText>
       {pageCount > 1 && (
@@ -28,6 +30,7 @@ export function PagerCaption({ text, pageCount, activeIndex }: Props): ReactElem
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  compactRow: { paddingVertical: spacing.sm },
   text: { flex: 1 },
   dots: { flexDirection: 'row', gap: spacing.xs },
   dot: { width: 6, height: 6, borderRadius: radii.circle, backgroundColor: colors.divider },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Category, Item } from '../../api/generated';
 import { rankAlternatives } from '../../domain/recommendation';
 import type { Suggestion } from '../../domain/suggestions';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { Suggestions } from '../../hooks/useSuggestions';
 import { useItemsById } from '../../stores/closetHooks';
 import { AppText } from '../common/AppText';
@@ -22,6 +23,8 @@ type Props = { suggestions: Suggestions; onWorn: () => void };
 export function SuggestionPager({ suggestions, onWorn }: Props): ReactElement {
   const { outfits, options, lockedItemIds, editOutfit } = suggestions;
   const itemsById = useItemsById();
+  // A short screen has no room for text inside a page, so the caption shows the note.
+  const isCompact = useIsShortScreen();
   const [scrollIndex, setScrollIndex] = useState(0);
   // The sheet keeps its content while it animates out, so its visibility is separate state.
   const [swap, setSwap] = useState<{ outfit: Suggestion; item: Item; alternatives: Item[] }>();
@@ -48,7 +51,7 @@ export function SuggestionPager({ suggestions, onWorn }: Props): ReactElement {
       <OutfitPage
         itemIds={outfit.itemIds}
         lockedItemIds={lockedItemIds}
-        note={outfit.note}
+        note={isCompact ? null : outfit.note}
         itemHint="Swaps or locks this piece"
         onItemPress={(item) => openSwap(outfit, item)}
       >
@@ -59,7 +62,7 @@ export function SuggestionPager({ suggestions, onWorn }: Props): ReactElement {
             onAdd={() => editOutfit(outfit, [...outfit.itemIds, layer.id])}
           />
         )}
-        {!layer && !outfit.note && (
+        {!layer && !outfit.note && !isCompact && (
           <AppText
             variant="caption"
             color="onGarmentTile"
@@ -81,7 +84,7 @@ export function SuggestionPager({ suggestions, onWorn }: Props): ReactElement {
         onIndexChange={setScrollIndex}
       />
       <PagerCaption
-        text={activeOutfit.reason}
+        text={(isCompact && activeOutfit.note) || activeOutfit.reason}
         pageCount={outfits.length}
         activeIndex={activeIndex}
       />

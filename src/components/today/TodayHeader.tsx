@@ -34,7 +34,7 @@ export function TodayHeader({ date, report, hiddenDay, onShowDay }: Props): Reac
         />
       ) : (
         <IconButton
-          icon="calendar-blank-outline"
+          icon="calendar-month-outline"
           accessibilityLabel="Calendar"
           onPress={() => navigation.navigate('Calendar')}
         />

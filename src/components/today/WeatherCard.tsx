@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatTemperature, formatWindSpeed } from '../../domain/units';
 import { describeWeatherCode } from '../../domain/weatherCodes';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { WeatherReport } from '../../queries/weather';
 import { useProfile } from '../../stores/sessionStore';
 import { radii, spacing } from '../../styles/metrics';
@@ -15,9 +16,11 @@ import { WeatherSource } from './WeatherSource';
 
 type Props = { report: WeatherReport };
 
+/** On a short screen the card is compact, and HourlySection shows the hours instead. */
 export function WeatherCard({ report }: Props): ReactElement {
   const styles = useStyles();
   const unit = useProfile().temp_unit;
+  const isCompact = useIsShortScreen();
   const { weather } = report;
   const feelsLike = formatTemperature(weather.feels_c, unit);
   const high = formatTemperature(weather.max_c, unit);
@@ -25,9 +28,15 @@ export function WeatherCard({ report }: Props): ReactElement {
   const wind = formatWindSpeed(weather.wind_kmh, unit);
 
   return (
-    <View role="region" accessibilityLabel="Weather" style={styles.card}>
+    <View
+      role="region"
+      accessibilityLabel="Weather"
+      style={[styles.card, isCompact && styles.compactCard]}
+    >
       <View style={styles.current}>
-        <AppText variant="display">{formatTemperature(weather.temp_c, unit)}</AppText>
+        <AppText variant={isCompact ? 'title' : 'display'}>
+          {formatTemperature(weather.temp_c, unit)}
+        </AppText>
         <View style={styles.details}>
           <AppText variant="labelBold">
             {describeWeatherCode(weather.code).label}, feels&nbsp;like&nbsp;{feelsLike}
@@ -48,11 +57,11 @@ export function WeatherCard({ report }: Props): ReactElement {
             <WeatherMetric icon="weather-windy" value={wind} accessibilityLabel={`Wind ${wind}`} />
           </View>
         </View>
-        <View style={styles.icon}>
+        <View style={!isCompact && styles.icon}>
           <WeatherIcon code={weather.code} isDay={weather.is_day} size={28} />
         </View>
       </View>
-      <HourlyStrip hours={weather.hourly_forecast} unit={unit} />
+      {!isCompact && <HourlyStrip hours={weather.hourly_forecast} />}
       <WeatherSource report={report} />
     </View>
   );
@@ -60,12 +69,12 @@ export function WeatherCard({ report }: Props): ReactElement {
 
 const useStyles = createStyles((colors) => ({
   card: {
-    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm + 2,
+    paddingTop: spacing.sm + 2,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  compactCard: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   current: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   icon: { padding: spacing.sm, borderRadius: radii.circle, backgroundColor: colors.accentTint },
   details: { flex: 1, gap: 2 },

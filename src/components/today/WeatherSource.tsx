@@ -12,7 +12,8 @@ import { Touchable } from '../common/Touchable';
 
 /** The data's licence, CC BY 4.0, requires this link next to the weather. */
 const ATTRIBUTION_URL = 'https://open-meteo.com/';
-const LINK_HIT_SLOP = (MIN_TOUCH_SIZE - textStyles.caption.lineHeight) / 2;
+/** The link's touch target reaches this far over the text above, which is not pressable. */
+const LINK_OVERLAP = MIN_TOUCH_SIZE - textStyles.caption.lineHeight - spacing.sm;
 const PROBLEM_LABELS = { offline: 'Offline', failed: 'Can’t update' };
 
 type Props = { report: WeatherReport };
@@ -33,8 +34,8 @@ export function WeatherSource({ report: { fetchedAt, updateProblem } }: Props): 
       <Touchable
         role="link"
         accessibilityLabel="Weather data by Open-Meteo.com"
-        hitSlop={LINK_HIT_SLOP}
         onPress={() => Linking.openURL(ATTRIBUTION_URL)}
+        style={styles.link}
       >
         <AppText variant="caption" color="secondaryText">
           {updateProblem ? 'Open-Meteo.com' : 'Weather data by Open-Meteo.com'}
@@ -47,10 +48,21 @@ export function WeatherSource({ report: { fetchedAt, updateProblem } }: Props): 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
+    marginTop: spacing.xs - LINK_OVERLAP,
+    pointerEvents: 'box-none',
   },
-  age: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  link: { flexShrink: 1, paddingTop: LINK_OVERLAP, paddingBottom: spacing.sm },
+  age: {
+    flex: 1,
+    minWidth: '50%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: LINK_OVERLAP,
+    marginBottom: spacing.sm,
+  },
   ageText: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { WeatherState } from '../../queries/weather';
 import { radii } from '../../styles/metrics';
 import { Banner } from '../common/Banner';
@@ -13,11 +14,12 @@ type Props = { weatherState: WeatherState };
 /** The weather card, or a one-line notice in its place. */
 export function WeatherSummary({ weatherState }: Props): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsShortScreen();
   switch (weatherState.status) {
     case 'ready':
       return <WeatherCard report={weatherState.report} />;
     case 'loading':
-      return <Skeleton style={styles.skeleton} />;
+      return <Skeleton style={[styles.skeleton, isCompact && styles.compactSkeleton]} />;
     case 'noLocation':
       return (
         <Banner
@@ -38,5 +40,6 @@ export function WeatherSummary({ weatherState }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { height: 132, borderRadius: radii.sheet },
+  skeleton: { height: 130, borderRadius: radii.sheet },
+  compactSkeleton: { height: 74 },
 });
