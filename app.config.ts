@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import {
+  type ConfigPlugin,
+  withEntitlementsPlist,
+  withGradleProperties,
+} from 'expo/config-plugins';
 
 /** Android caps AsyncStorage at 6 MB by default, which a large closet and its history exceed. */
 const withLargeAsyncStorage: ConfigPlugin = (baseConfig) =>
@@ -10,6 +14,13 @@ const withLargeAsyncStorage: ConfigPlugin = (baseConfig) =>
       value: '100',
     });
     return gradleConfig;
+  });
+
+/** expo-notifications adds the push entitlement, which local notifications do not need. */
+const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
+  withEntitlementsPlist(baseConfig, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
   });
 
 const config: ExpoConfig = {
@@ -25,6 +36,11 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.wearcast',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // "Save Image" in the share sheet writes to the photo library as this app.
+      NSPhotoLibraryAddUsageDescription: 'Wearcast saves the pictures you choose to your photos.',
+      NSLocationDefaultAccuracyReduced: true,
+    },
   },
   android: {
     package: 'app.wearcast',
@@ -33,9 +49,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: '#F4C753',
     },
+    // WRITE_EXTERNAL_STORAGE stays, because the camera needs it before Android 10.
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
@@ -70,8 +89,9 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#F4C753' }],
     'expo-localization',
     '@react-native-community/datetimepicker',
-    '@sentry/react-native/expo',
+    // The plugin only uploads source maps and symbols, and fails a release build without a token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
 };
 
-export default withLargeAsyncStorage(config);
+export default withoutPushEntitlement(withLargeAsyncStorage(config));
