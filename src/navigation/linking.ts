@@ -1,10 +1,12 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 
 import type { StackParams } from './types';
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL('/')],
+  // The default gives up after 150 ms, which loses the link on a slow cold start.
+  getInitialURL: getLinkingURL,
   config: {
     // A link to a detail screen from a cold start gets the tabs beneath it, so Back works.
     initialRouteName: 'Tabs',

@@ -4,10 +4,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii } from '../../styles/metrics';
 
+const MIN_RATIO_CHANGE = 0.02;
+
 /** Sizes a clipping frame to the photo, since a radius on the image would round its empty box. */
 export function RoundedPhoto(props: ImageProps): ReactElement {
   const [box, setBox] = useState<{ width: number; height: number }>();
   const [aspectRatio, setAspectRatio] = useState<number>();
+
+  // Android reloads a resized view and reports rounded dimensions, which would resize it again.
+  function updateAspectRatio(ratio: number): void {
+    if (!aspectRatio || Math.abs(ratio / aspectRatio - 1) > MIN_RATIO_CHANGE) {
+      setAspectRatio(ratio);
+    }
+  }
+
   const frame = box &&
     aspectRatio && {
       width: Math.min(box.width, box.height * aspectRatio),
@@ -23,7 +33,7 @@ export function RoundedPhoto(props: ImageProps): ReactElement {
           contentFit="contain"
           style={styles.fill}
           {...props}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          onLoad={({ source }) => updateAspectRatio(source.width / source.height)}
         />
       </View>
     </View>

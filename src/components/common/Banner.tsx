@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/metrics';
 import { createStyles } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -19,6 +20,7 @@ type Props = {
 export function Banner({ message, tone = 'info', icon, action, style }: Props): ReactElement {
   const styles = useStyles();
   const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.banner, tone === 'accent' && styles.accent, style]}>
       <Icon
@@ -28,7 +30,7 @@ export function Banner({ message, tone = 'info', icon, action, style }: Props): 
       />
       <AppText
         role={isError ? 'alert' : undefined}
-        aria-live="polite"
+        aria-live={isError ? undefined : 'polite'}
         variant="label"
         color={isError ? 'destructive' : 'text'}
         style={styles.message}

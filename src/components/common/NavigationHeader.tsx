@@ -29,7 +29,13 @@ export function NavigationHeader({ title, isModal, onBack, children }: Props): R
         />
       </View>
       {title ? (
-        <AppText role="heading" variant="section" numberOfLines={1} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="section"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </AppText>
       ) : null}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../styles/theme';
 
@@ -13,12 +13,13 @@ type Props = {
 /** The root of every screen. The tab bar, ScreenContent or a footer handles the bottom inset. */
 export function Screen({ isModal, children }: Props): ReactElement {
   const styles = useStyles();
-  const edges: Edge[] =
-    isModal && Platform.OS === 'ios' ? ['left', 'right'] : ['top', 'left', 'right'];
+  // SafeAreaView finds no provider in a full-screen modal on iOS, and misses the top inset there.
+  const { top, left, right } = useSafeAreaInsets();
+  const paddingTop = isModal && Platform.OS === 'ios' ? 0 : top;
   return (
-    <SafeAreaView edges={edges} style={styles.screen}>
+    <View style={[styles.screen, { paddingTop, paddingLeft: left, paddingRight: right }]}>
       {children}
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -3,8 +3,15 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Modal, Platform, useWindowDimensions, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +19,9 @@ import { radii, spacing } from '../../styles/metrics';
 import { createStyles } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Toast } from './Toast';
+
+const ANIMATION = { duration: 220 };
 
 type Props = {
   isVisible: boolean;
@@ -49,19 +59,30 @@ export function Sheet({
     setIsPresented(true);
   }
 
-  useEffect(() => {
-    if (!isVisible) {
-      sheetRef.current?.forceClose();
-    }
-  }, [isVisible]);
-
-  function handleAnimatedOut(): void {
+  const dismissModal = useEffectEvent(() => {
     setIsPresented(false);
-    if (isVisible) {
-      onClose();
-    }
     if (Platform.OS !== 'ios') {
       onClosed?.();
+    }
+  });
+
+  // BottomSheet reports no end for a close that precedes its layout or that a resize interrupts.
+  // Waiting for one would leave a transparent modal that blocks every touch.
+  useEffect(() => {
+    if (!isPresented) {
+      return;
+    }
+    Keyboard.dismiss();
+    if (!isVisible) {
+      sheetRef.current?.forceClose();
+      const timer = setTimeout(dismissModal, ANIMATION.duration);
+      return () => clearTimeout(timer);
+    }
+  }, [isVisible, isPresented]);
+
+  function reportDismissal(): void {
+    if (isVisible) {
+      onClose();
     }
   }
 
@@ -70,7 +91,7 @@ export function Sheet({
       <AppText role="heading" variant="sheetTitle" style={styles.title}>
         {title}
       </AppText>
-      <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+      <IconButton icon="close" accessibilityLabel="Close" onPress={reportDismissal} />
     </View>
   );
 
@@ -80,10 +101,10 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       visible={isPresented}
-      onRequestClose={onClose}
+      onRequestClose={reportDismissal}
       onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureHandlerRootView onAccessibilityEscape={reportDismissal} style={styles.fill}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -93,11 +114,16 @@ export function Sheet({
           snapPoints={isFullHeight ? ['100%'] : undefined}
           maxDynamicContentSize={height - insets.top - spacing.xl}
           topInset={insets.top + spacing.xl}
-          animationConfigs={{ duration: 220 }}
+          animationConfigs={ANIMATION}
           backdropComponent={Backdrop}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
-          onClose={handleAnimatedOut}
+          onAnimate={(_fromIndex, toIndex) => {
+            if (toIndex === -1) {
+              reportDismissal();
+            }
+          }}
+          onClose={reportDismissal}
         >
           {isFullHeight ? (
             <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
@@ -113,6 +139,8 @@ export function Sheet({
             </BottomSheetScrollView>
           )}
         </BottomSheet>
+        {/* On Android a modal is a separate window, which covers the toast of ToastHost. */}
+        {Platform.OS === 'android' && <Toast />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -33,6 +33,7 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
           accessibilityLabel={label}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accentText}

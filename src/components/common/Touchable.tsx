@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
 import {
   Animated,
   Pressable,
@@ -19,10 +19,20 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'onPressIn' | 'onPre
 
 /** The one pressable primitive, so that every control gives the same feedback. */
 export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactElement {
-  const [opacity] = useState(() => new Animated.Value(1));
+  const [pressOpacity] = useState(() => new Animated.Value(1));
+  const [stateOpacity] = useState(() => new Animated.Value(props.disabled ? DISABLED_OPACITY : 1));
+  const [opacity] = useState(() => Animated.multiply(pressOpacity, stateOpacity));
+
+  // iOS ignores a plain `opacity` style on a view once the native driver has animated it.
+  useLayoutEffect(() => {
+    if (props.disabled) {
+      stateOpacity.setValue(DISABLED_OPACITY);
+      return () => stateOpacity.setValue(1);
+    }
+  }, [props.disabled, stateOpacity]);
 
   function animateOpacity(toValue: number, duration: number): void {
-    Animated.timing(opacity, { toValue, duration, useNativeDriver: true }).start();
+    Animated.timing(pressOpacity, { toValue, duration, useNativeDriver: true }).start();
   }
 
   return (
@@ -30,7 +40,7 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
       role={role}
       onPressIn={() => animateOpacity(PRESSED_OPACITY, 130)}
       onPressOut={() => animateOpacity(1, 260)}
-      style={[style, { opacity: props.disabled ? DISABLED_OPACITY : opacity }]}
+      style={[style, { opacity }]}
       {...props}
     />
   );

@@ -4,6 +4,16 @@ import type { ReminderService, ReminderTime } from '../types';
 
 const REMINDER_ID = 'morning-reminder';
 
+// Without a handler, a reminder that is due while the app is open is discarded.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
 export const reminders: ReminderService = {
   async getReminderTime() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
