@@ -1,4 +1,4 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 
 import { getMediaSource } from '../api/client';
 import { useServices } from '../services/ServicesContext';
@@ -24,18 +24,21 @@ export function useItemImageSource(item: ItemPhoto, size: ImageSize): ItemImageS
   const { files } = useServices();
   const { userId } = useSyncEngine();
 
-  return useClosetState(
-    useShallow((state) => {
-      const filePath = size === 'thumbnail' ? findLocalImagePath(state, userId, item) : undefined;
-      if (filePath) {
-        return { uri: files.getUri(filePath) };
-      }
-      const { mediaSignature } = state.snapshot;
-      return mediaSignature === null
-        ? undefined
-        : getMediaSource(getSignedUrl(getDisplayedPath(item), mediaSignature, size));
-    }),
+  const mediaPath = getDisplayedPath(item);
+  const filePath = useClosetState((state) =>
+    size === 'thumbnail' ? findLocalImagePath(state, userId, item) : undefined,
   );
+  const signature = useClosetState((state) => (filePath ? null : state.snapshot.mediaSignature));
+
+  // Not in a selector, which runs on every store change: `getUri` calls native code.
+  return useMemo(() => {
+    if (filePath) {
+      return { uri: files.getUri(filePath) };
+    }
+    return signature === null
+      ? undefined
+      : getMediaSource(getSignedUrl(mediaPath, signature, size));
+  }, [files, filePath, mediaPath, signature, size]);
 }
 
 function findLocalImagePath(

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit';
+
 import type { Item, Outfit, PlannedOutfit, WearLog } from '../api/generated';
 import type { Outbox, OutboxEntry } from './outbox';
 import { EMPTY_SNAPSHOT, type Snapshot } from './snapshot';
@@ -21,6 +23,8 @@ export type ClosetStorage = {
 type Metadata = Pick<Snapshot, 'cursor' | 'mediaSignature'> & { formatVersion: number };
 
 const FORMAT_VERSION = 1;
+/** AsyncStorage's `multiGet` takes time quadratic in its key count, to remove duplicates. */
+const READ_BATCH_SIZE = 250;
 const COLLECTION_NAMES = ['items', 'outfits', 'wearLogs', 'plannedOutfits'] as const;
 
 export function createClosetStorage(storage: KeyValueStorage, userId: string): ClosetStorage {
@@ -111,7 +115,10 @@ function createTable<T extends object>(storage: KeyValueStorage, prefix: string)
 
   async function read(keys: readonly string[]): Promise<Map<string, T>> {
     const tableKeys = keys.filter((key) => key.startsWith(prefix));
-    const pairs = tableKeys.length > 0 ? await storage.multiGet(tableKeys) : [];
+    const pairs = [];
+    for (const batch of chunk(tableKeys, READ_BATCH_SIZE)) {
+      pairs.push(...(await storage.multiGet(batch)));
+    }
     const rows = new Map<string, T>();
     for (const [key, value] of pairs) {
       const id = key.slice(prefix.length);

@@ -20,6 +20,8 @@ export function ItemImage({ item, size = 'thumbnail' }: Props): ReactElement {
     placeholderContentFit: 'contain',
     contentFit: 'contain',
     recyclingKey: item.id,
+    // The default decodes the file again each time a recycled cell shows it.
+    cachePolicy: size === 'thumbnail' ? 'memory-disk' : 'disk',
     style: styles.fill,
   } as const;
 

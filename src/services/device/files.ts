@@ -20,7 +20,8 @@ export const files: FileService = {
 
   async listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    // `list` would create a native object for each of thousands of thumbnails at every launch.
+    return directory.exists ? (directory.info().files ?? []) : [];
   },
 
   async downloadFile(url, path) {
