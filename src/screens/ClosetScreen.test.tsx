@@ -13,13 +13,6 @@ import { startTestEngine } from '../testing/syncEngineHarness';
 import { ClosetScreen } from './ClosetScreen';
 
 jest.mock('../components/closet/ItemImage', () => ({ ItemImage: jest.fn(() => null) }));
-// Jest has no layout, so FlashList needs fixed measurements to draw its cells.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 130, height: 130 }),
-}));
 
 const requestConfirmation = jest.fn();
 const services = { haptics: { playSelection() {} }, dialogs: { requestConfirmation } };
