@@ -22,7 +22,7 @@ test.describe('on 20 May', () => {
     await openApp(page, account, '/calendar');
 
     await selectDay(page, 'Tuesday 5 May');
-    await pressButton(page, 'Pick items');
+    await pressButton(page, 'From closet');
     await page.getByRole('checkbox', { name: 'Shirt' }).click();
     await page.getByRole('checkbox', { name: 'Jeans' }).click();
     await pressButton(page, 'Log 2 items');
@@ -36,7 +36,7 @@ test.describe('on 20 May', () => {
     const outfitId = await createOutfit(account, await createItems(account, BASIC_CLOSET));
     await openApp(page, account, '/calendar');
     await selectDay(page, 'Tuesday 5 May');
-    await pressButton(page, 'Log an outfit');
+    await pressButton(page, 'Saved outfit');
     await pressButton(page, /^Weekend/);
 
     await pressButton(page, 'Delete wear');

@@ -4,7 +4,9 @@ import { enterMailedCode, signIn } from '../support/accountSteps';
 import { createAccount, getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { fillField, pressButton } from '../support/controls';
+import { API_URL } from '../support/environment';
 import { expect, openApp, test } from '../support/fixtures';
+import { setOffline } from '../support/network';
 
 test('sign-in', async ({ page, account }) => {
   await page.goto('/');
@@ -76,4 +78,43 @@ test('settings', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Data credits');
   await captureScreen(page, 'credits');
+});
+
+test('signing in offline', async ({ page, account }) => {
+  await page.goto('/');
+  await setOffline(page, true);
+  await signIn(page, account.email, account.password);
+  await page.getByText('Check your connection').waitFor();
+  await captureScreen(page, 'sign-in-offline');
+});
+
+test('city search states', async ({ page, account }) => {
+  await openApp(page, account, '/settings');
+  await pressButton(page, /^City/);
+  await fillField(page, 'Search cities', 'qqqq');
+  await page.getByText('No city found').waitFor();
+  await captureScreen(page, 'city-search-no-matches');
+
+  await page.route(`${API_URL}/cities*`, () => {});
+  await fillField(page, 'Search cities', 'paris');
+  await captureScreen(page, 'city-search-loading');
+
+  await setOffline(page, true);
+  await fillField(page, 'Search cities', 'rome');
+  await page.getByText('We couldn’t search cities').waitFor();
+  await captureScreen(page, 'city-search-offline');
+});
+
+test('a long display name', async ({ page, account }) => {
+  await openApp(page, account, '/profile');
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Name/);
+  await fillField(page, 'Your name', 'A tester with a very long name');
+  await captureScreen(page, 'edit-name');
+
+  await pressButton(page, 'Save');
+  await page.getByRole('switch', { name: 'Morning reminder' }).click();
+  await captureScreen(page, 'settings-long-name');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'profile-long-name');
 });

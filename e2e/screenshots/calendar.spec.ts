@@ -20,12 +20,12 @@ test('planning', async ({ page }) => {
   await captureScreen(page, 'calendar-suggestions');
 
   await page.goto(getDatePath(2));
-  await page.getByRole('button', { name: 'Pick items' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'From closet' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'calendar-plan');
 });
 
 test('an empty month', async ({ page, account }) => {
   await openApp(page, account, '/calendar');
-  await expect(page.getByRole('button', { name: 'Pick items' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'From closet' })).toBeVisible();
   await captureScreen(page, 'calendar-empty');
 });

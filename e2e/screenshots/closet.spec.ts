@@ -4,7 +4,7 @@ import { createItem } from '../support/closetApi';
 import { getControl, pressButton } from '../support/controls';
 import { expect, openApp, test } from '../support/fixtures';
 import { addPhotos } from '../support/importSteps';
-import { holdRequests } from '../support/network';
+import { holdRequests, setOffline } from '../support/network';
 import { renderPhoto } from '../support/photos';
 import { setTaggerMode } from '../support/serverSwitches';
 
@@ -108,4 +108,23 @@ test('item picker', async ({ page }) => {
   await pressButton(page, 'Mix and match');
   await getControl(page, 'checkbox', 'Yellow rain jacket').click();
   await captureScreen(page, 'item-picker');
+});
+
+test('the archive', async ({ page }) => {
+  await openApp(page, await getDemoAccount(), '/closet');
+  await pressButton(page, 'Filter and sort');
+  await getControl(page, 'switch', 'Archived').click();
+  await pressButton(page, /^Show/);
+  await captureScreen(page, 'closet-archive');
+});
+
+test('adding offline', async ({ page, account }) => {
+  await openApp(page, account, '/closet');
+  await pressButton(page, 'Add');
+  await captureScreen(page, 'add-item-sources');
+
+  await setOffline(page, true);
+  await pressButton(page, 'Photos');
+  await page.getByRole('status').waitFor();
+  await captureScreen(page, 'add-item-offline');
 });

@@ -67,3 +67,56 @@ test('moderation', async ({ page }) => {
   await pressButton(page, 'Moderation');
   await captureScreen(page, 'moderation');
 });
+
+test('a post that is loading or fails to load', async ({ page, account }) => {
+  await page.route(`${API_URL}/posts/*`, () => {});
+  await openApp(page, account, `/posts/${randomUUID()}`);
+  await page.getByRole('heading', { name: 'Post' }).waitFor();
+  await captureScreen(page, 'post-loading');
+
+  await setOffline(page, true);
+  await page.reload();
+  await page.getByText('We couldn’t load this post').waitFor();
+  await captureScreen(page, 'post-offline');
+});
+
+test('profile states', async ({ page, account }) => {
+  await page.route(`${API_URL}/profile/posts*`, () => {});
+  await openApp(page, account, '/profile');
+  await page.getByRole('radio', { name: 'Saved' }).waitFor();
+  await captureScreen(page, 'profile-loading');
+
+  await page.getByRole('radio', { name: 'Saved' }).click();
+  await page.getByText('Posts you save appear here').waitFor();
+  await captureScreen(page, 'profile-saved-empty');
+
+  await setOffline(page, true);
+  await captureScreen(page, 'profile-offline');
+});
+
+test('posting without an outfit', async ({ page, account }) => {
+  await openApp(page, account, '/feed');
+  await pressButton(page, 'New post');
+  await captureScreen(page, 'post-outfit-picker-empty');
+});
+
+test('moderation states', async ({ page }) => {
+  const queuePattern = `${API_URL}/moderation/posts*`;
+  await page.route(queuePattern, () => {});
+  await openApp(page, await getDemoAccount(logins.emails.moderator), '/profile');
+  await pressButton(page, 'Moderation');
+  await captureScreen(page, 'moderation-loading');
+
+  await page.route(queuePattern, (route) => route.fulfill({ status: 500 }));
+  await page.goto('/profile');
+  await pressButton(page, 'Moderation');
+  await page.getByText('We couldn’t load the queue').waitFor();
+  await captureScreen(page, 'moderation-error');
+
+  await page.route(queuePattern, (route) =>
+    route.fulfill({ json: { items: [], next_cursor: null } }),
+  );
+  await pressButton(page, 'Retry');
+  await page.getByText('Nothing to review').waitFor();
+  await captureScreen(page, 'moderation-empty');
+});

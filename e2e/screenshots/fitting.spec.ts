@@ -3,6 +3,7 @@ import { type Account, callApi, getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { createItem } from '../support/closetApi';
 import { pressButton } from '../support/controls';
+import { API_URL } from '../support/environment';
 import {
   addBodyPhoto,
   createFitting,
@@ -113,4 +114,15 @@ test('the daily limit and the history', async ({ page, account }) => {
   await page.reload();
   await expect(page.getByText('We couldn’t load your results')).toBeVisible();
   await captureScreen(page, 'fitting-offline');
+});
+
+test('loading the history', async ({ page, account }) => {
+  await page.route(`${API_URL}/fittings*`, () => {});
+  await openApp(page, account, '/try-on');
+  await pressButton(page, 'Choose clothes');
+  await pressButton(page, 'One piece');
+  await captureScreen(page, 'item-picker-empty');
+
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'fitting-loading');
 });

@@ -85,3 +85,13 @@ test('a failed first sync', async ({ page, account }) => {
   await expect(page.getByText('We couldn’t load your closet')).toBeVisible();
   await captureScreen(page, 'today-sync-error');
 });
+
+test('everything in the wash', async ({ page, account }) => {
+  await createItems(account, {
+    Shirt: { category: 'top', is_unavailable: true },
+    Jeans: { category: 'bottom' },
+  });
+  await openApp(page, account);
+  await page.getByText('All your tops are in the wash').waitFor();
+  await captureScreen(page, 'today-in-the-wash');
+});

@@ -8,7 +8,8 @@ type Slot = { layer: number; x: number; top: number; width: number; height: numb
 
 /** For a person who faces the camera and fills the height of the photo. */
 const SLOTS: Record<Category, Slot> = {
-  shoes: { layer: 1, x: 0.515, top: 0.8, width: 0.24, height: 0.175 },
+  // One picture of a pair cannot cover two feet, so shoes stand beside them.
+  shoes: { layer: 1, x: 0.8, top: 0.795, width: 0.27, height: 0.175 },
   bottom: { layer: 0, x: 0.5, top: 0.41, width: 0.32, height: 0.52 },
   dress: { layer: 2, x: 0.5, top: 0.18, width: 0.47, height: 0.6 },
   top: { layer: 3, x: 0.5, top: 0.168, width: 0.48, height: 0.39 },

@@ -21,7 +21,7 @@ export type StackParams = {
 
   AddItem: { draftId: string; origin: 'camera' | 'library' | 'review' };
   ImportReview: undefined;
-  ItemDetail: { itemId: string };
+  ItemDetail: { itemId: string; isNew?: boolean };
   EditItem: { itemId: string };
   Stats: undefined;
 

@@ -5,6 +5,7 @@ import { AddItemSheet } from '../components/closet/AddItemSheet';
 import { ClosetEmptyState } from '../components/closet/ClosetEmptyState';
 import { ClosetNotice } from '../components/closet/ClosetNotice';
 import { ClosetToolbar } from '../components/closet/ClosetToolbar';
+import { ClosetToolbarSkeleton } from '../components/closet/ClosetToolbarSkeleton';
 import { FloatingActionMenu } from '../components/closet/FloatingActionMenu';
 import { ItemTile } from '../components/closet/ItemTile';
 import { SelectionActions } from '../components/closet/SelectionActions';
@@ -27,6 +28,7 @@ import { useItems, useSyncStatus } from '../stores/closetHooks';
 export function ClosetScreen({ navigation }: TabScreenProps<'Closet'>): ReactElement {
   const hasItems = useItems().length > 0;
   const { initialSync, refresh } = useSyncStatus();
+  const isLoading = !hasItems && initialSync === 'pending';
   const refreshProps = usePullToRefresh(refresh);
   const view = useClosetView();
   const { selectedIds, selectItems, toggleItem, endSelection } = useItemSelection();
@@ -70,13 +72,14 @@ export function ClosetScreen({ navigation }: TabScreenProps<'Closet'>): ReactEle
         </TabHeader>
       )}
       {hasItems && <ClosetToolbar view={view} />}
+      {isLoading && <ClosetToolbarSkeleton />}
       <Grid
         {...refreshProps}
         layout="tile"
         data={view.visibleItems}
         extraData={selectedIds}
         scrollResetKey={view.options}
-        isLoading={!hasItems && initialSync === 'pending'}
+        isLoading={isLoading}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         header={
           <>
@@ -102,7 +105,8 @@ export function ClosetScreen({ navigation }: TabScreenProps<'Closet'>): ReactEle
           onDone={endSelection}
         />
       )}
-      {!selectedIds && hasItems && (
+      {/* An empty state has its own action, which this button would cover on a small screen. */}
+      {!selectedIds && view.visibleItems.length > 0 && (
         <FloatingActionMenu
           accessibilityLabel="Add items"
           actions={[

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
 import { toStyleTagOption } from '../components/closet/chipOptions';
@@ -16,7 +16,9 @@ export function FeedScreen({ navigation, route }: TabScreenProps<'Feed'>): React
   const styleTag = route.params?.styleTag;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const openSheet = (): void => setIsSheetVisible(true);
-  const styleTags = union<string>(SUGGESTED_STYLE_TAGS, styleTag ? [styleTag] : []);
+  // A tag from a post comes first, where its chip is visible without scrolling.
+  const customTags = difference<string>(styleTag ? [styleTag] : [], SUGGESTED_STYLE_TAGS);
+  const styleTags = [...customTags, ...SUGGESTED_STYLE_TAGS];
 
   return (
     <Screen>

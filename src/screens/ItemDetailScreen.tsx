@@ -7,6 +7,7 @@ import { ItemPhotoEditor } from '../components/closet/ItemPhotoEditor';
 import { ItemProperties } from '../components/closet/ItemProperties';
 import { ItemShortcuts } from '../components/closet/ItemShortcuts';
 import { ItemStatusRows } from '../components/closet/ItemStatusRows';
+import { NewItemNotice } from '../components/closet/NewItemNotice';
 import { useItemCommands } from '../components/closet/useItemCommands';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
@@ -23,7 +24,7 @@ export function ItemDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'ItemDetail'>): ReactElement {
-  const { itemId } = route.params;
+  const { itemId, isNew } = route.params;
   const item = useItem(itemId);
   const logWear = useLogWear();
   const { setStatus, deleteItems } = useItemCommands();
@@ -70,8 +71,9 @@ export function ItemDetailScreen({
           onPress={() => navigation.navigate('EditItem', { itemId })}
         />
       </NavigationHeader>
-      <ScreenContent footer={mainAction}>
+      <ScreenContent key={itemId} footer={mainAction}>
         {isArchived && <Banner icon="archive-outline" message="Archived, so it isn’t suggested." />}
+        {isNew && !isArchived && <NewItemNotice item={item} />}
         <ItemPhotoEditor item={item} />
         <ItemHeading item={item} />
         <ItemFigures item={item} />

@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 
 import type { Outfit } from '../api/generated';
+import { ChipRowSkeleton } from '../components/common/ChipRowSkeleton';
 import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingActionButton,
@@ -23,6 +24,7 @@ export function OutfitsScreen({ navigation }: TabScreenProps<'Outfits'>): ReactE
   const refreshProps = usePullToRefresh(refresh);
   const filter = useOutfitFilter();
   const hasOutfits = filter.outfitCount > 0;
+  const isLoading = !hasOutfits && initialSync === 'pending';
 
   const openBuilder = (): void => navigation.navigate('OutfitBuilder');
   const openOutfit = useCallback(
@@ -40,13 +42,13 @@ export function OutfitsScreen({ navigation }: TabScreenProps<'Outfits'>): ReactE
           onPress={() => navigation.navigate('Calendar')}
         />
       </TabHeader>
-      <OccasionChips filter={filter} />
+      {isLoading ? <ChipRowSkeleton /> : <OccasionChips filter={filter} />}
       <Grid
         {...refreshProps}
         layout="card"
         data={filter.visibleOutfits}
         scrollResetKey={filter.occasion}
-        isLoading={initialSync === 'pending'}
+        isLoading={isLoading}
         bottomPadding={hasOutfits ? FLOATING_BUTTON_CLEARANCE : undefined}
         emptyState={<OutfitsEmptyState onCreate={openBuilder} />}
         renderEntry={(outfit) => <OutfitCard outfit={outfit} onPress={openOutfit} />}

@@ -16,6 +16,7 @@ export const lightColors = {
   onInverseSurface: '#F5F5F5',
   inverseAccentText: '#F4C753',
   divider: '#DDDDDD',
+  swatchOutline: '#C9C4B6',
   destructive: '#C62828',
   scrim: 'rgba(23, 21, 18, 0.55)',
   onScrim: '#FFFFFF',
@@ -38,6 +39,7 @@ export const darkColors: ThemeColors = {
   onInverseSurface: '#1E1E1E',
   inverseAccentText: '#8A6100',
   divider: '#3A362F',
+  swatchOutline: '#7A7364',
   destructive: '#FF8A80',
 };
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatDate, type LocalDate } from '../../domain/dates';
 import type { CalendarDay } from '../../domain/plannedOutfits';
 import { formatCount } from '../../domain/text';
-import { CARD_ASPECT_RATIO, radii } from '../../styles/metrics';
+import { CARD_ASPECT_RATIO, MIN_TOUCH_SIZE, radii, spacing } from '../../styles/metrics';
 import { createStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -15,6 +15,8 @@ type Props = {
   day?: CalendarDay;
   isToday: boolean;
   isSelected: boolean;
+  /** Leaves out the space of the collage, for a week without any. */
+  isCompact: boolean;
   onPress: (date: LocalDate) => void;
 };
 
@@ -23,6 +25,7 @@ export const DayCell = memo(function DayCell({
   day,
   isToday,
   isSelected,
+  isCompact,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -53,7 +56,9 @@ export const DayCell = memo(function DayCell({
             {Number(date.slice(8))}
           </AppText>
         </View>
-        <View style={styles.collage}>{record && <RecordCollage record={record} />}</View>
+        {!isCompact && (
+          <View style={styles.collage}>{record && <RecordCollage record={record} />}</View>
+        )}
       </View>
     </Touchable>
   );
@@ -64,7 +69,9 @@ const useStyles = createStyles((colors) => ({
   planned: { borderStyle: 'dashed', borderColor: colors.accentText },
   selected: { borderStyle: 'solid', borderColor: colors.text },
   tile: {
+    minHeight: MIN_TOUCH_SIZE - spacing.xs,
     alignItems: 'center',
+    justifyContent: 'center',
     paddingVertical: 2,
     borderRadius: radii.tag,
     backgroundColor: colors.surface,

@@ -42,10 +42,7 @@ export function DayPanel({ date, today, day }: Props): ReactElement {
       );
       return `${describeWeatherCode(forecast.code).label}, ${high} / ${low}`;
     }
-    if (isFuture) {
-      return 'No forecast for this day yet';
-    }
-    return day ? undefined : 'Nothing logged. What did you wear?';
+    return isFuture ? 'No forecast for this day yet' : undefined;
   }
 
   return (
@@ -66,9 +63,17 @@ export function DayPanel({ date, today, day }: Props): ReactElement {
         />
       )}
       {isFuture ? (
-        <OutfitSourceButtons verb="Plan" onSelect={(wear) => planOutfit({ ...wear, date })} />
+        <OutfitSourceButtons
+          verb="Plan"
+          prompt={plan ? 'Change the plan' : 'Plan an outfit of your own'}
+          onSelect={(wear) => planOutfit({ ...wear, date })}
+        />
       ) : (
-        <OutfitSourceButtons verb="Log" onSelect={(wear) => logWear({ ...wear, date })} />
+        <OutfitSourceButtons
+          verb="Log"
+          prompt={day?.wearLogs.length ? 'Log another outfit' : 'Log what you wore'}
+          onSelect={(wear) => logWear({ ...wear, date })}
+        />
       )}
     </Section>
   );

@@ -52,6 +52,7 @@ export function MonthGrid({ days, today, selectedDate, onSelect }: Props): React
                   day={days.get(date)}
                   isToday={date === today}
                   isSelected={date === selectedDate}
+                  isCompact={!week.some((weekDate) => weekDate && days.has(weekDate))}
                   onPress={onSelect}
                 />
               )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CATEGORY_LABELS } from '../../domain/options';
 import { useItems, useSyncStatus } from '../../stores/closetHooks';
 import { EmptyState } from '../common/EmptyState';
 import { SyncErrorState } from '../sync/SyncErrorState';
@@ -11,7 +12,7 @@ type Props = { view: ClosetView; onAdd: () => void };
 export function ClosetEmptyState({ view, onAdd }: Props): ReactElement {
   const items = useItems();
   const { initialSync } = useSyncStatus();
-  const { status } = view.options;
+  const { status, category, query } = view.options;
 
   if (items.length === 0 && initialSync === 'failed') {
     return <SyncErrorState title="We couldn’t load your closet" />;
@@ -22,6 +23,16 @@ export function ClosetEmptyState({ view, onAdd }: Props): ReactElement {
         illustration="closet"
         title="Your closet is empty"
         message="Photograph your clothes and we’ll cut them out and tag them for you."
+        action={{ label: 'Add', icon: 'plus', onPress: onAdd }}
+      />
+    );
+  }
+  const hasCategory = items.some((item) => item.category === category);
+  if (category && !hasCategory && query === '' && status === 'active') {
+    return (
+      <EmptyState
+        illustration="closet"
+        title={`No ${CATEGORY_LABELS[category].plural.toLowerCase()} yet`}
         action={{ label: 'Add', icon: 'plus', onPress: onAdd }}
       />
     );

@@ -12,8 +12,8 @@ type Props = {
 };
 
 const ACTIONS = {
-  original: { label: 'Original', accessibilityLabel: 'Use original photo', icon: 'image-outline' },
-  cutout: { label: 'Cut out', accessibilityLabel: 'Use cutout', icon: 'content-cut' },
+  original: { label: 'Use original photo', icon: 'image-outline' },
+  cutout: { label: 'Use cutout', icon: 'content-cut' },
 } as const;
 
 /** Switches between a photo and its cutout. Renders nothing if there is no cutout. */
@@ -21,16 +21,17 @@ export function CutoutButton({ photo, isCompact, onChange }: Props): ReactElemen
   if (!photo?.cutout_path) {
     return null;
   }
-  const { label, ...action } = photo.use_cutout ? ACTIONS.original : ACTIONS.cutout;
+  const { label, icon } = photo.use_cutout ? ACTIONS.original : ACTIONS.cutout;
   const onPress = (): void => onChange(!photo.use_cutout);
   return isCompact ? (
     <IconButton
-      {...action}
+      icon={icon}
+      accessibilityLabel={label}
       fill="background"
       onPress={onPress}
       style={{ position: 'absolute', right: 0, bottom: 0 }}
     />
   ) : (
-    <PhotoButton {...action} label={label} side="right" onPress={onPress} />
+    <PhotoButton label={label} icon={icon} onPress={onPress} />
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import type { Item } from '../../api/generated';
@@ -7,11 +8,12 @@ import { type PhotoSource, usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useChangeItemPhoto } from '../../queries/itemPhoto';
 import { useClosetActions } from '../../stores/closetHooks';
 import { showToast } from '../../stores/toastStore';
+import { spacing } from '../../styles/metrics';
 import { ActionSheet } from '../common/ActionSheet';
 import { Banner } from '../common/Banner';
+import { IconButton } from '../common/IconButton';
 import { CutoutButton } from './CutoutButton';
 import { ItemImage } from './ItemImage';
-import { PhotoButton } from './PhotoButton';
 import { PhotoFrame } from './PhotoFrame';
 import { PhotoProgress } from './PhotoProgress';
 
@@ -42,12 +44,12 @@ export function ItemPhotoEditor({ item }: Props): ReactElement {
 
   const controls = (
     <>
-      <PhotoButton
-        label="Change"
-        accessibilityLabel="Change photo"
+      <IconButton
         icon="camera-outline"
-        side="left"
+        accessibilityLabel="Change photo"
+        fill="background"
         onPress={openSheet}
+        style={styles.changeButton}
       />
       <CutoutButton photo={item} onChange={(use_cutout) => updateItem(item.id, { use_cutout })} />
     </>
@@ -86,3 +88,7 @@ export function ItemPhotoEditor({ item }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  changeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});

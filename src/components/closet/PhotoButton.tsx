@@ -7,19 +7,13 @@ import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-type Props = {
-  label: string;
-  accessibilityLabel: string;
-  icon: IconName;
-  side: 'left' | 'right';
-  onPress: () => void;
-};
+type Props = { label: string; icon: IconName; onPress: () => void };
 
-/** A small labelled button in a bottom corner of a PhotoFrame. */
-export function PhotoButton({ label, icon, side, ...props }: Props): ReactElement {
+/** A small labelled button in the bottom right corner of a PhotoFrame. */
+export function PhotoButton({ label, icon, onPress }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable {...props} style={[styles.touchTarget, { [side]: spacing.sm }]}>
+    <Touchable accessibilityLabel={label} onPress={onPress} style={styles.touchTarget}>
       <View style={styles.pill}>
         <Icon name={icon} size={16} />
         <AppText variant="caption" maxFontSizeMultiplier={1.3}>
@@ -33,6 +27,7 @@ export function PhotoButton({ label, icon, side, ...props }: Props): ReactElemen
 const useStyles = createStyles((colors) => ({
   touchTarget: {
     position: 'absolute',
+    right: spacing.sm,
     bottom: 2,
     height: MIN_TOUCH_SIZE,
     justifyContent: 'center',

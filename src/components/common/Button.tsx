@@ -42,7 +42,9 @@ export function Button({
   style,
 }: Props): ReactElement {
   const colors = useColors();
-  const { fill, content } = VARIANT_COLORS[variant];
+  // A faded accent turns muddy on the dark background.
+  const { fill, content } =
+    VARIANT_COLORS[isDisabled && variant === 'primary' ? 'secondary' : variant];
   const isSmall = size === 'small';
   return (
     <Touchable

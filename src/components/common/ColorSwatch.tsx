@@ -18,5 +18,5 @@ export function ColorSwatch({ color, size = 16 }: Props): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
-  swatch: { borderRadius: radii.circle, borderWidth: 1, borderColor: colors.divider },
+  swatch: { borderRadius: radii.circle, borderWidth: 1, borderColor: colors.swatchOutline },
 }));

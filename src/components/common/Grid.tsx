@@ -9,12 +9,12 @@ import { Skeleton } from './Skeleton';
 
 const CELL_PADDING = spacing.md / 2;
 const EDGE_PADDING = spacing.gutter - CELL_PADDING;
-const SKELETON_ROW_COUNT = 3;
+const SKELETON_ROW_COUNT = 4;
 
 /** `tile` is the three-column closet grid; `card` is the two-column grid of outfits and posts. */
 const LAYOUTS = {
-  tile: { minColumnCount: 3, maxCellWidth: 150, aspectRatio: 1 },
-  card: { minColumnCount: 2, maxCellWidth: 220, aspectRatio: CARD_ASPECT_RATIO },
+  tile: { minColumnCount: 3, maxCellWidth: 150, aspectRatio: 1, hasCaption: false },
+  card: { minColumnCount: 2, maxCellWidth: 220, aspectRatio: CARD_ASPECT_RATIO, hasCaption: true },
 };
 
 type Props<Entry> = Pick<
@@ -51,7 +51,7 @@ export function Grid<Entry extends { id: string }>({
 }: Props<Entry>): ReactElement {
   const { width } = useWindowDimensions();
   const bottomInset = useBottomInset();
-  const { minColumnCount, maxCellWidth, aspectRatio } = LAYOUTS[layout];
+  const { minColumnCount, maxCellWidth, aspectRatio, hasCaption } = LAYOUTS[layout];
   const columnCount = Math.max(minColumnCount, Math.floor(width / maxCellWidth));
   const listRef = useRef<FlashListRef<Entry>>(null);
 
@@ -64,6 +64,7 @@ export function Grid<Entry extends { id: string }>({
       {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
         <View key={index} style={[styles.cell, { width: `${99.99 / columnCount}%` }]}>
           <Skeleton style={{ aspectRatio }} />
+          {hasCaption && <Skeleton style={styles.captionSkeleton} />}
         </View>
       ))}
     </View>
@@ -101,5 +102,6 @@ export function Grid<Entry extends { id: string }>({
 const styles = StyleSheet.create({
   cell: { padding: CELL_PADDING },
   header: { marginHorizontal: -EDGE_PADDING },
+  captionSkeleton: { width: '70%', height: 14, marginTop: spacing.md, marginBottom: 22 },
   skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -27,7 +27,7 @@ export function ReportedPostCard({ post }: Props): ReactElement {
   const pendingDecision = moderatePost.isPending ? moderatePost.variables : null;
   const reasonCounts = zReportReason.options
     .filter((reason) => post.report_counts[reason] > 0)
-    .map((reason) => `${REPORT_REASON_LABELS[reason]} ${post.report_counts[reason]}`);
+    .map((reason) => `${REPORT_REASON_LABELS[reason]}\u00A0(${post.report_counts[reason]})`);
 
   async function applyDecision(decision: ModerationDecision): Promise<void> {
     try {

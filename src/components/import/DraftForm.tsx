@@ -49,7 +49,8 @@ export function DraftForm({ draft, origin }: Props): ReactElement {
     if (origin === 'review') {
       navigation.goBack();
     } else {
-      navigation.replace('ItemDetail', { itemId: draft.id });
+      // Reuses the detail screen that "Add more" started from, so that Back skips earlier items.
+      navigation.popTo('ItemDetail', { itemId: draft.id, isNew: true });
     }
   }
 

@@ -35,14 +35,18 @@ export function LocationStep({ onNext }: Props): ReactElement {
       <Button
         label="Use my location"
         icon="crosshairs-gps"
-        variant={cityName ? 'secondary' : 'primary'}
+        variant={cityName || isDenied ? 'secondary' : 'primary'}
         isLoading={updateProfile.isPending}
         onPress={enableDeviceLocation}
       />
       {cityName ? (
         <Button label="Continue" onPress={onNext} />
       ) : (
-        <Button label="Choose a city" variant="secondary" onPress={openCitySearch} />
+        <Button
+          label="Choose a city"
+          variant={isDenied ? 'primary' : 'secondary'}
+          onPress={openCitySearch}
+        />
       )}
     </>
   );

@@ -34,7 +34,7 @@ export function OutfitShortcuts({ outfit }: Props): ReactElement {
       <Button
         {...buttonProps}
         label="Post"
-        icon="send-outline"
+        icon="compass-outline"
         onPress={() => navigation.navigate('CreatePost', { outfitId })}
       />
       <PlanOutfitSheet

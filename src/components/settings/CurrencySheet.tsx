@@ -1,4 +1,5 @@
 import { data as currencies } from 'currency-codes';
+import { sortBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -11,6 +12,8 @@ import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
 
+const COMMON_CURRENCIES = ['AUD', 'CAD', 'CHF', 'CNY', 'EUR', 'GBP', 'INR', 'JPY', 'USD'];
+
 type Props = {
   isVisible: boolean;
   currency: string;
@@ -21,9 +24,10 @@ type Props = {
 export function CurrencySheet({ isVisible, currency, onSelect, onClose }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const foldedQuery = foldText(query.trim());
-  const matches = currencies
-    .filter((entry) => foldText(`${entry.code} ${entry.currency}`).includes(foldedQuery))
-    .sort((first, second) => Number(second.code === currency) - Number(first.code === currency));
+  const matches = sortBy(
+    currencies.filter((entry) => foldText(`${entry.code} ${entry.currency}`).includes(foldedQuery)),
+    [({ code }) => code !== currency, ({ code }) => !COMMON_CURRENCIES.includes(code), 'currency'],
+  );
 
   return (
     <Sheet
