@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { callApi, createAccount, uploadDrawing } from '../support/api';
+import { callApi, createAccount } from '../support/api';
 import { createItem, createOutfit } from '../support/closetApi';
-import { answerDialog, fillField, pressButton } from '../support/controls';
+import { answerDialog, fillField, getControl, pressButton } from '../support/controls';
+import { addBodyPhoto, createFitting } from '../support/fittingSteps';
 import { expect, openApp, test } from '../support/fixtures';
-import { setOffline } from '../support/network';
+import { holdRequests, setOffline } from '../support/network';
 import { createPost, reportPost } from '../support/postsApi';
+import { setFittingMode } from '../support/serverSwitches';
+
+const PAGE_SIZE = 20;
 
 // All tests share one feed, so each caption is unique.
 const createCaption = (): string => `Look ${randomUUID().slice(0, 8)}`;
@@ -31,10 +35,9 @@ test('a posted outfit leads the feed, with its caption as plain text', async ({
 
 test('posting a try-on asks for confirmation first', async ({ page, account }) => {
   const caption = createCaption();
-  const bodyPhotoPath = await uploadDrawing(account, 'body', 'body');
-  await callApi('PATCH', '/profile', { account, body: { body_photo_path: bodyPhotoPath } });
-  await callApi('PUT', '/dev/fitting', { body: { mode: 'succeed', delay_seconds: 0 } });
-  await callApi('POST', '/ai/fitting', { account, body: { item_id: await createItem(account) } });
+  await addBodyPhoto(account);
+  await setFittingMode('succeed');
+  await createFitting(account, [await createItem(account)]);
   await openApp(page, account, '/try-on');
   await pressButton(page, /^Blue shirt, /);
   await pressButton(page, /^Post/);
@@ -52,21 +55,15 @@ test('a like shows before the server answers, and rolls back on failure', async 
   account,
 }) => {
   await openApp(page, account, `/posts/${await createPost(createCaption())}`);
-  const { promise: isReleased, resolve: release } = createDeferred();
-  await page.route('**/like', (route) => isReleased.then(() => route.abort()));
+  await page.route('**/like', (route) => route.abort());
+  const releaseLike = await holdRequests(page, '**/like');
 
   await page.getByRole('checkbox', { name: 'Like, 0 likes' }).last().click();
   await expect(page.getByRole('checkbox', { name: 'Like, 1 like' }).last()).toBeChecked();
-  release();
+  releaseLike();
 
   await expect(page.getByRole('checkbox', { name: 'Like, 0 likes' }).last()).not.toBeChecked();
 });
-
-function createDeferred() {
-  let resolve = (): void => {};
-  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
 
 test('a saved post appears under Saved in Profile', async ({ page, account }) => {
   const caption = createCaption();
@@ -94,17 +91,17 @@ test('a style chip filters the feed', async ({ page, account }) => {
 });
 
 test('scrolling loads the posts beyond the first page', async ({ page, account }) => {
-  const oldestCaption = createCaption();
-  const author = await createAccount();
-  await createPost(oldestCaption, { author });
-  await Promise.all(Array.from({ length: 21 }, () => createPost(createCaption(), { author })));
-  await openApp(page, account, '/feed');
-  await page.mouse.move(200, 400);
+  const styleTag = randomUUID().slice(0, 8);
+  const options = { author: await createAccount(), styleTags: [styleTag] };
+  await createPost('Oldest', options);
+  await Promise.all(Array.from({ length: PAGE_SIZE }, () => createPost('Newer', options)));
+  await openApp(page, account, `/feed?styleTag=${styleTag}`);
+  await getControl(page, 'button', 'Newer').first().hover();
 
   await expect(async () => {
-    await page.mouse.wheel(0, 500);
-    await expect(page.getByRole('button', { name: oldestCaption })).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+    await page.mouse.wheel(0, 5_000);
+    await expect(getControl(page, 'button', 'Oldest')).toBeVisible({ timeout: 500 });
+  }).toPass();
 });
 
 test('acceptance check 10: the fifth report moves a post from the feed to Moderation', async ({
@@ -115,11 +112,11 @@ test('acceptance check 10: the fifth report moves a post from the feed to Modera
   await reportPost(await createPost(caption), 4);
   await openApp(page, account, '/feed');
 
-  await pressButton(page, caption);
-  await pressButton(page, 'Report or hide');
+  await expect(getControl(page, 'button', caption)).toBeVisible();
+  await getControl(page, 'button', 'Report or hide').first().click();
   await pressButton(page, 'Report');
   await pressButton(page, 'Spam');
-  await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
+  await expect(page.getByText('You won’t see that post again')).toBeVisible();
   await expect(page.getByText(caption)).toBeHidden();
 
   const moderator = await createAccount({ is_moderator: true });

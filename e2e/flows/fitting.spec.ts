@@ -4,7 +4,14 @@ import sharp from 'sharp';
 import { type Account, callApi } from '../support/api';
 import { createItem, createOutfit } from '../support/closetApi';
 import { answerDialog, openTab, pressButton } from '../support/controls';
-import { addBodyPhoto, createFitting, disableImageModel, getServerFittings, openFittingTab } from '../support/fittingSteps';
+import { API_URL } from '../support/environment';
+import {
+  addBodyPhoto,
+  createFitting,
+  disableImageModel,
+  getServerFittings,
+  openFittingTab,
+} from '../support/fittingSteps';
 import { expect, openApp, test } from '../support/fixtures';
 import { choosePhotos, renderPhoto } from '../support/photos';
 import { setFittingMode } from '../support/serverSwitches';
@@ -213,4 +220,19 @@ test('without an image model, the quick preview is offered and can be shared', a
   await pressButton(page, 'Quick preview');
 
   expect(await readSharedImageFormat(page)).toBe('jpeg');
+});
+
+test('Retry loads a body photo whose stored URL has expired', async ({ page, account }) => {
+  await addBodyPhoto(account);
+  account.profile.body_photo_url = `/media/${account.profile.body_photo_path}?signature=expired`;
+  await page.route(`${API_URL}/profile`, (route) => route.abort());
+  await openFittingTab(page, account, [await createItem(account)]);
+  await pressButton(page, 'Quick preview');
+  await expect(page.getByText('We couldn’t load your photo.')).toBeVisible();
+  await page.unroute(`${API_URL}/profile`);
+
+  await pressButton(page, 'Retry');
+
+  await expect(page.getByRole('button', { name: 'Share' })).toBeEnabled();
+  await expect(page.getByText('We couldn’t load your photo.')).toBeHidden();
 });

@@ -1,19 +1,20 @@
 import type { Page } from '@playwright/test';
 
 import type { Outfit } from '../../src/api/generated';
-import { type Account, callApi } from '../support/api';
-import { BASIC_CLOSET, createItems, createOutfit, getServerCloset } from '../support/closetApi';
+import type { Account } from '../support/api';
+import {
+  BASIC_CLOSET,
+  createItems,
+  createOutfit,
+  getServerCloset,
+  updateRecord,
+} from '../support/closetApi';
 import { answerDialog, fillField, getControl, pressButton } from '../support/controls';
 import { expect, openApp, test } from '../support/fixtures';
 import { setOffline } from '../support/network';
 
 async function fetchOutfits(account: Account): Promise<Outfit[]> {
   return (await getServerCloset(account)).outfits;
-}
-
-async function updateRecord(account: Account, path: string, changes: object): Promise<void> {
-  const body = { ...changes, updated_at: new Date().toISOString() };
-  await callApi('PATCH', path, { account, body });
 }
 
 /** Opens a saved outfit named Weekend, of a shirt, jeans and trainers. */

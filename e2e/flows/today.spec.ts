@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { type Account, callApi, createAccount } from '../support/api';
-import { BASIC_CLOSET, createItems, getServerCloset } from '../support/closetApi';
+import { type Account, createAccount } from '../support/api';
+import { BASIC_CLOSET, createItems, getServerCloset, updateRecord } from '../support/closetApi';
 import { fillField, openTab, pressButton } from '../support/controls';
 import { expect, openApp, test } from '../support/fixtures';
 import { setWeather } from '../support/serverSwitches';
@@ -184,8 +184,7 @@ test('an item archived on another device leaves the suggestions', async ({ page,
   await openApp(page, account);
   await expect(getOutfitPages(page)).toHaveCount(2);
 
-  const body = { status: 'archived', updated_at: new Date().toISOString() };
-  await callApi('PATCH', `/items/${shirt}`, { account, body });
+  await updateRecord(account, `/items/${shirt}`, { status: 'archived' });
   await page.reload();
 
   await expect.poll(() => getOutfitItemNames(page)).toEqual([['Jeans', 'Jumper', 'Trainers']]);

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import logins from '../../dev/demo/logins.json';
 import type { MediaPurpose, Profile } from '../../src/api/generated';
 import { API_URL } from './environment';
@@ -39,13 +41,15 @@ export async function getDemoAccount(email = logins.emails.demo): Promise<Accoun
   return { ...credentials, ...(await callApi('POST', '/auth/sign-in', { body: credentials })) };
 }
 
+const renderCachedPhoto = memoize(renderPhoto);
+
 /** Uploads a demo drawing and returns its media path. */
 export async function uploadDrawing(
   account: Account,
   purpose: MediaPurpose,
   drawing?: string,
 ): Promise<string> {
-  const { buffer, name, mimeType } = await renderPhoto(drawing);
+  const { buffer, name, mimeType } = await renderCachedPhoto(drawing);
   const body = new FormData();
   body.append('purpose', purpose);
   body.append('file', new Blob([new Uint8Array(buffer)], { type: mimeType }), name);

@@ -96,7 +96,7 @@ export const EDIT_COMMANDS = {
     applyToRecord(device.replica.plannedOutfits.list, choice, device.actions.deletePlannedOutfit),
 } satisfies Record<string, CommandFunction>;
 
-export const DEVICE_COMMANDS = {
+const DEVICE_COMMANDS = {
   sync: ({ device }) => device.sync(),
   toggleConnection({ device }) {
     device.isConnected = !device.isConnected;

@@ -1,6 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '../../src/domain/dates';
 import { createItem } from '../support/closetApi';
 import { type Device, syncDevices } from './device';
-import { DAY_MS, expect, MINUTE_MS, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 for (const firstDevice of ['phone', 'tablet']) {
   const syncInOrder = (phone: Device, tablet: Device) =>

@@ -1,4 +1,5 @@
 import type { SyncResponse } from '../../src/api/generated';
+import { MINUTE_MS } from '../../src/domain/dates';
 import { buildReplica, EMPTY_REPLICA, type Replica } from '../../src/sync/replica';
 import { applyChanges, EMPTY_SNAPSHOT } from '../../src/sync/snapshot';
 import { type Account, callApi } from '../support/api';
@@ -7,9 +8,6 @@ import { expect, test as base } from '../support/fixtures';
 import { Device } from './device';
 
 export { expect };
-
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 type Fixtures = {
   /** Starts a device with `account` signed in, after its first sync. */

@@ -29,10 +29,6 @@ export function getStartOfDay(date: LocalDate): number {
   return dayjs(date).valueOf();
 }
 
-export function getMillisecondsUntilMidnight(now: number): number {
-  return getStartOfDay(addDays(toLocalDate(now), 1)) - now;
-}
-
 // Date.parse reads YYYY-MM-DD as UTC, where every day has 24 hours. It is also fast enough to call
 // once per item, which dayjs is not.
 

@@ -1,4 +1,5 @@
-import type { Item, TagSuggestion } from '../api/generated';
+import type { TagSuggestion } from '../api/generated';
+import type { ItemFields, ItemPhoto } from './itemFields';
 import {
   getSuggestedFormValues,
   itemFormSchema,
@@ -7,13 +8,10 @@ import {
 } from './itemForm';
 import { CATEGORY_LABELS, COLOR_LABELS } from './options';
 
-/** An uploaded photo. Its `use_cutout` is true only if the server trusts the cutout. */
-export type UploadedPhoto = Pick<Item, 'photo_path' | 'cutout_path' | 'use_cutout'>;
-
 export type TaggingResult =
   { status: 'suggested'; suggestion: TagSuggestion } | { status: 'noItem' } | { status: 'failed' };
 
-export type DraftStage = 'queued' | 'uploading' | 'tagging' | 'complete' | 'failed';
+type DraftStage = 'queued' | 'uploading' | 'tagging' | 'complete' | 'failed';
 
 /** A photo on its way into the closet. */
 export type ItemDraft = {
@@ -24,15 +22,14 @@ export type ItemDraft = {
   stage: DraftStage;
   /** In the user's words. Set only when `stage` is 'failed'. */
   errorMessage: string | null;
-  photo: UploadedPhoto | null;
+  /** Null until uploaded. Its `use_cutout` is true only if the server trusts the cutout. */
+  photo: ItemPhoto | null;
   tagging: TaggingResult | null;
   /** Kept apart from `tagging`, so that a late suggestion cannot overwrite them. */
   edits: Partial<ItemFormValues>;
   /** The user's choice between cutout and original, if they made one. */
   prefersCutout: boolean | null;
 };
-
-type NewItemFields = Omit<Item, 'id' | 'created_at' | 'updated_at' | 'wear_count' | 'last_worn_on'>;
 
 export function createDraft(id: string, sourceUri: string): ItemDraft {
   return {
@@ -72,7 +69,7 @@ export function getDraftValues(draft: ItemDraft): ItemFormValues {
   return { ...values, name: draft.edits.name ?? getDefaultName(suggested, values) };
 }
 
-export function getDraftPhoto({ photo, prefersCutout }: ItemDraft): UploadedPhoto | null {
+export function getDraftPhoto({ photo, prefersCutout }: ItemDraft): ItemPhoto | null {
   return (
     photo && {
       ...photo,
@@ -82,7 +79,7 @@ export function getDraftPhoto({ photo, prefersCutout }: ItemDraft): UploadedPhot
 }
 
 /** Returns null while the photo is not uploaded, or a required field is missing or invalid. */
-export function toItemFields(draft: ItemDraft): NewItemFields | null {
+export function toItemFields(draft: ItemDraft): ItemFields | null {
   const photo = getDraftPhoto(draft);
   const { data: fields } = itemFormSchema.safeParse(getDraftValues(draft));
   if (!photo || !fields) return null;

@@ -3,7 +3,7 @@ import type { Item } from '../api/generated';
 /** A blank input gives neither a price nor an error. `error` is a message for the user. */
 export type ParsedPrice = { price: number | null; error: string | null };
 
-export const MAX_PRICE = 1_000_000_000;
+const MAX_PRICE = 1_000_000_000;
 
 const CURRENCY =
   '(?:[a-z]{0,2}\\$|[£¥฿円元원\\u20a0-\\u20bf]|' +

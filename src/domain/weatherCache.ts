@@ -6,7 +6,7 @@ export type Coordinates = { lat: number; lon: number };
 /** `fetchedAt` is in epoch milliseconds. */
 export type CachedWeather = Coordinates & { weather: Weather; fetchedAt: number };
 
-export const WEATHER_MAX_AGE_MS = 30 * MINUTE_MS;
+const WEATHER_MAX_AGE_MS = 30 * MINUTE_MS;
 
 const SAME_CITY_RADIUS_KM = 15;
 const KILOMETRES_PER_DEGREE = 111.2;

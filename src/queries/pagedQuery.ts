@@ -1,4 +1,9 @@
-import { type InfiniteData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 import { queryClient } from './queryClient';
 
@@ -38,11 +43,7 @@ export function usePagedQuery<Entry>(
     isLoading: query.isPending,
     isLoadingMore: query.isFetchingNextPage,
     error: query.error,
-    loadMore() {
-      if (query.hasNextPage && !query.isFetching) {
-        void query.fetchNextPage();
-      }
-    },
+    loadMore: () => loadNextPage(query),
     retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
     refresh() {
       queryClient.setQueryData<InfiniteData<Page<Entry>>>(
@@ -53,6 +54,13 @@ export function usePagedQuery<Entry>(
       return query.refetch();
     },
   };
+}
+
+/** Does nothing at the end of the list, or during a fetch, which `fetchNextPage` would cancel. */
+export function loadNextPage(query: UseInfiniteQueryResult): void {
+  if (query.hasNextPage && !query.isFetching) {
+    void query.fetchNextPage();
+  }
 }
 
 function selectEntries<Entry>(data: InfiniteData<Page<Entry>>): Entry[] {

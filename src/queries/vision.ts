@@ -1,6 +1,7 @@
 import { createCutout, suggestTags } from '../api/generated';
 import { uploadPhoto } from '../api/uploadPhoto';
-import type { TaggingResult, UploadedPhoto } from '../domain/itemDraft';
+import type { TaggingResult } from '../domain/itemDraft';
+import type { ItemPhoto } from '../domain/itemFields';
 import type { FileService } from '../services/types';
 
 const VISION_TIMEOUT_MS = 20_000;
@@ -12,7 +13,7 @@ type PipelineOptions = {
   signal?: AbortSignal;
   onUploadProgress?: (fraction: number) => void;
   /** Called after the upload, and again when the cutout request has ended. */
-  onPhotoChange?: (photo: UploadedPhoto) => void;
+  onPhotoChange?: (photo: ItemPhoto) => void;
   /** Without it, no tags are requested. */
   onTagged?: (result: TaggingResult) => void;
 };
@@ -30,7 +31,7 @@ async function requestTags(photo_path: string, signal?: AbortSignal): Promise<Ta
   }
 }
 
-async function addCutout(photo: UploadedPhoto, signal?: AbortSignal): Promise<UploadedPhoto> {
+async function addCutout(photo: ItemPhoto, signal?: AbortSignal): Promise<ItemPhoto> {
   try {
     const { data } = await createCutout({
       body: { photo_path: photo.photo_path },
@@ -47,7 +48,7 @@ async function addCutout(photo: UploadedPhoto, signal?: AbortSignal): Promise<Up
  * Uploads a photo, then requests its cutout and tags together. Rejects only if the upload fails,
  * because an item can be saved without a cutout or tags.
  */
-export async function processItemPhoto(options: PipelineOptions): Promise<UploadedPhoto> {
+export async function processItemPhoto(options: PipelineOptions): Promise<ItemPhoto> {
   const { files, localPhotoPath, signal, onUploadProgress, onPhotoChange, onTagged } = options;
   const { path } = await uploadPhoto({
     files,

@@ -17,13 +17,14 @@ import { CollageEditor } from '../components/outfit/CollageEditor';
 import { buildOverlayLayout } from '../domain/overlayLayout';
 import { useItemList } from '../hooks/useItemList';
 import type { StackScreenProps } from '../navigation/types';
+import { refetchProfile } from '../queries/profile';
 import { useProfile } from '../stores/sessionStore';
 import { spacing } from '../styles/metrics';
 
 export function FittingOverlayScreen({ route }: StackScreenProps<'FittingOverlay'>): ReactElement {
   const items = useItemList(route.params.itemIds);
   const { body_photo_url: photoUrl } = useProfile();
-  const photo = useImageLoad();
+  const photo = useImageLoad(refetchProfile);
   const canvasRef = useRef<View>(null);
   const { shareView, isSharing } = useShareView(canvasRef);
   const [aspectRatios, setAspectRatios] = useState<Record<string, number>>({});

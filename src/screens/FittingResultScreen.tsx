@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../api/errorMessages';
 import { getErrorCode } from '../api/errors';
 import type { Fitting } from '../api/generated';
 import { EmptyState } from '../components/common/EmptyState';
@@ -17,7 +16,7 @@ import { PendingFitting } from '../components/fitting/PendingFitting';
 import type { StackScreenProps } from '../navigation/types';
 import { useDeleteFitting, useDiscardFailedFitting, useFitting } from '../queries/fittings';
 import { useServices } from '../services/ServicesContext';
-import { showToast } from '../stores/toastStore';
+import { showErrorToast } from '../stores/toastStore';
 
 export function FittingResultScreen({
   navigation,
@@ -49,7 +48,7 @@ export function FittingResultScreen({
     if (isConfirmed) {
       deleteFitting.mutate(fittingId, {
         onSuccess: () => navigation.goBack(),
-        onError: (deletionError) => showToast(getErrorMessage(deletionError)),
+        onError: showErrorToast,
       });
     }
   }

@@ -15,6 +15,7 @@ import { useFittingNotices } from '../components/fitting/useFittingNotices';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { TabScreenProps } from '../navigation/types';
 import { useFittingHistory } from '../queries/fittings';
+import { loadNextPage } from '../queries/pagedQuery';
 import { spacing } from '../styles/metrics';
 
 const NO_ITEM_IDS: string[] = [];
@@ -61,11 +62,7 @@ export function FittingScreen({ navigation, route }: TabScreenProps<'Fitting'>):
           />
         }
         isLoading={history.isPending}
-        onEndReached={() => {
-          if (history.hasNextPage && !history.isFetching) {
-            void history.fetchNextPage();
-          }
-        }}
+        onEndReached={() => loadNextPage(history)}
         renderEntry={(fitting) => (
           <FittingCard
             fitting={fitting}

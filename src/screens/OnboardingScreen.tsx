@@ -1,7 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { getLocales } from 'expo-localization';
 import { type ReactElement, useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import type { TemperatureUnit } from '../api/generated';
 import { DisplayNameForm } from '../components/account/DisplayNameForm';
@@ -11,6 +9,7 @@ import { BodyPhotoStep } from '../components/onboarding/BodyPhotoStep';
 import { LocationStep } from '../components/onboarding/LocationStep';
 import { StepHeader } from '../components/onboarding/StepHeader';
 import { UnitStep } from '../components/onboarding/UnitStep';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useSignOut } from '../queries/account';
 import { useUpdateProfile } from '../queries/profile';
 
@@ -26,17 +25,8 @@ export function OnboardingScreen(): ReactElement {
   const signOut = useSignOut();
   const step = STEPS[stepIndex];
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS === 'android' && stepIndex > 0) {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-          setStepIndex(stepIndex - 1);
-          return true;
-        });
-        return () => subscription.remove();
-      }
-    }, [stepIndex]),
-  );
+  const showPreviousStep = useCallback(() => setStepIndex((index) => index - 1), []);
+  useAndroidBack(stepIndex > 0, showPreviousStep);
 
   const showNextStep = (): void => setStepIndex(stepIndex + 1);
 
@@ -50,7 +40,7 @@ export function OnboardingScreen(): ReactElement {
       <StepHeader
         stepIndex={stepIndex}
         stepCount={STEPS.length}
-        onBack={() => (stepIndex > 0 ? setStepIndex(stepIndex - 1) : signOut.mutate())}
+        onBack={() => (stepIndex > 0 ? showPreviousStep() : signOut.mutate())}
         onSkip={step === 'location' ? showNextStep : undefined}
       />
       {step === 'name' && (

@@ -11,8 +11,8 @@ import { BlockedPeopleRow } from '../components/settings/BlockedPeopleRow';
 import { ExportRow } from '../components/settings/ExportRow';
 import { IdentitySettings } from '../components/settings/IdentitySettings';
 import { PreferenceSettings } from '../components/settings/PreferenceSettings';
+import { ReminderSettings } from '../components/settings/ReminderSettings';
 import { SessionSettings } from '../components/settings/SessionSettings';
-import { ReminderSettings } from '../components/today/ReminderSettings';
 import type { StackScreenProps } from '../navigation/types';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {

@@ -1,6 +1,8 @@
 import type { ComponentType, RefObject } from 'react';
 import type { View } from 'react-native';
 
+import type { Coordinates } from '../domain/weatherCache';
+
 type Unsubscribe = () => void;
 
 export type SecureStorageService = {
@@ -45,15 +47,13 @@ export type PhotoService = {
   rotatePhoto(uri: string): Promise<string>;
 };
 
-export type Coordinates = { lat: number; lon: number };
-
 export type LocationService = {
   requestPermission(): Promise<boolean>;
   /** Never prompts. Returns null without permission, or when no position is available in time. */
   getCoordinates(): Promise<Coordinates | null>;
 };
 
-export type ConfirmationOptions = {
+type ConfirmationOptions = {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -66,7 +66,7 @@ export type DialogService = {
   openSystemSettings(): Promise<void>;
 };
 
-export type SharedDownload = {
+type SharedDownload = {
   url: string;
   headers: Record<string, string>;
   fileName: string;

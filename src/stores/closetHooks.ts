@@ -6,8 +6,6 @@ import type { ClosetState } from '../sync/closetState';
 import { countUnsentEntries, type OutboxEntry } from '../sync/outbox';
 import { useClosetState, useSyncEngine } from './closetContext';
 
-export type { ClosetActions, ItemFields, OutfitFields } from '../sync/closetActions';
-
 export type SyncStatus = {
   /** Edits that the server has not accepted yet, rejected ones included. */
   unsentCount: number;

@@ -5,7 +5,7 @@ import type { FileService, PhotoService } from '../services/types';
 import { findDraft, type ImportStore, updateDraft } from './importState';
 import { getImportPhotoPath } from './importStorage';
 
-export const MAX_CONCURRENT_UPLOADS = 3;
+const MAX_CONCURRENT_UPLOADS = 3;
 const UNREADABLE_PHOTO_MESSAGE = 'We couldn’t open this photo.';
 
 export type ImportWorkerDependencies = {

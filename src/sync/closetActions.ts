@@ -2,18 +2,16 @@ import { isEqual } from 'es-toolkit';
 import { v4 as generateId } from 'uuid';
 
 import type { Item, Outfit, PlannedOutfit, WearLog } from '../api/generated';
+import type { ItemFields } from '../domain/itemFields';
 import type { Clock } from './clock';
 import { type ClosetStore, updateCloset } from './closetState';
 import type { Operation } from './operations';
 import { createEntries, discardEntry, retryEntry } from './outbox';
 
-type GeneratedField = 'id' | 'created_at' | 'updated_at';
-
-export type ItemFields = Omit<Item, GeneratedField | 'wear_count' | 'last_worn_on'>;
-export type OutfitFields = Omit<Outfit, GeneratedField>;
-export type WearLogFields = Pick<WearLog, 'worn_on' | 'item_ids'> &
+type OutfitFields = Omit<Outfit, 'id' | 'created_at' | 'updated_at'>;
+type WearLogFields = Pick<WearLog, 'worn_on' | 'item_ids'> &
   Partial<Pick<WearLog, 'outfit_id' | 'temp_c'>>;
-export type PlannedOutfitFields = Pick<PlannedOutfit, 'planned_on' | 'item_ids'> &
+type PlannedOutfitFields = Pick<PlannedOutfit, 'planned_on' | 'item_ids'> &
   Partial<Pick<PlannedOutfit, 'outfit_id'>>;
 
 type PhotoOptions = {

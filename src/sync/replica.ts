@@ -7,7 +7,7 @@ import type { ClosetRecords } from './snapshot';
 
 type ClosetRecord = { id: string; created_at: string };
 
-export type Collection<T> = {
+type Collection<T> = {
   /** Newest first; the ID breaks ties, so that an edit never changes the order. */
   list: T[];
   byId: ReadonlyMap<string, T>;

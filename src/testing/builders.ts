@@ -15,7 +15,7 @@ const CREATED_AT = '2026-01-01T12:00:00.000Z';
 let idCount = 0;
 
 /** Returns a valid UUID. IDs sort in the order of creation. */
-export function buildId(): string {
+function buildId(): string {
   idCount += 1;
   return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
 }

@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 
 import type { Item, Outfit, PlannedOutfit, SyncResponse, WearLog } from '../api/generated';
-import type { ItemFields } from '../sync/closetActions';
+import type { ItemFields } from '../domain/itemFields';
 import type { Operation } from '../sync/operations';
 import { applyChanges, EMPTY_SNAPSHOT, type Snapshot } from '../sync/snapshot';
 import { buildItem } from './builders';

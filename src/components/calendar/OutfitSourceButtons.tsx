@@ -1,9 +1,10 @@
 import { xor } from 'es-toolkit';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { zWearLogCreate } from '../../api/generated/zod.gen';
 import { formatCount } from '../../domain/text';
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import type { Wear } from '../../hooks/useLogWear';
 import { spacing } from '../../styles/metrics';
 import { ItemPickerSheet } from '../closet/ItemPickerSheet';
@@ -20,23 +21,18 @@ type Props = {
 export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
   const [openSheet, setOpenSheet] = useState<'outfit' | 'items' | null>(null);
   const [itemIds, setItemIds] = useState<string[]>([]);
-  const selection = useRef<Wear | null>(null);
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const isCountValid = zWearLogCreate.shape.item_ids.safeParse(itemIds).success;
 
-  function closeWith(wear: Wear): void {
-    selection.current = wear;
+  function submitSelection(selection: Wear): void {
     setOpenSheet(null);
-  }
-
-  function submitSelection(): void {
-    if (selection.current) {
-      onSelect(selection.current);
-      selection.current = null;
+    deferAction(() => {
+      onSelect(selection);
       setItemIds([]);
-    }
+    });
   }
 
-  const sheetProps = { onClose: () => setOpenSheet(null), onClosed: submitSelection };
+  const sheetProps = { onClose: () => setOpenSheet(null), onClosed: runDeferredAction };
   return (
     <View style={styles.buttons}>
       <Button
@@ -59,7 +55,7 @@ export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
         {...sheetProps}
         isVisible={openSheet === 'outfit'}
         title={`${verb} an outfit`}
-        onSelect={(outfit) => closeWith({ itemIds: outfit.item_ids, outfitId: outfit.id })}
+        onSelect={(outfit) => submitSelection({ itemIds: outfit.item_ids, outfitId: outfit.id })}
       />
       <ItemPickerSheet
         {...sheetProps}
@@ -75,7 +71,7 @@ export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
                 : 'Too many items for one outfit'
             }
             isDisabled={!isCountValid}
-            onPress={() => closeWith({ itemIds })}
+            onPress={() => submitSelection({ itemIds })}
           />
         }
       />

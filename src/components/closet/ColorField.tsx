@@ -6,8 +6,8 @@ import { MAX_COLORS } from '../../domain/itemForm';
 import { COLOR_LABELS } from '../../domain/options';
 import { spacing } from '../../styles/metrics';
 import { Chip } from '../common/Chip';
+import { ChipField } from '../common/ChipField';
 import { FormField } from '../common/FormField';
-import { ChipField } from './ChipField';
 import { COLOR_OPTIONS } from './chipOptions';
 import type { ItemForm } from './useItemForm';
 

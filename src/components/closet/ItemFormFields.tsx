@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { isWaterproofRelevant, MAX_NAME_LENGTH } from '../../domain/itemForm';
 import { WARMTH_OPTIONS } from '../../domain/options';
+import { ChipField } from '../common/ChipField';
 import { FormTextField } from '../common/FormTextField';
 import { ListGroup } from '../common/ListGroup';
 import { SwitchRow } from '../common/SwitchRow';
-import { ChipField } from './ChipField';
 import { CATEGORY_OPTIONS, SEASON_OPTIONS } from './chipOptions';
 import { ColorField } from './ColorField';
 import { PurchaseFields } from './PurchaseFields';

@@ -9,9 +9,9 @@ import { MAX_STYLE_TAG_LENGTH, MAX_STYLE_TAGS, normalizeStyleTags } from '../../
 import { useItems } from '../../stores/closetHooks';
 import { showToast } from '../../stores/toastStore';
 import { spacing } from '../../styles/metrics';
+import { ChipField } from '../common/ChipField';
 import { FormTextField } from '../common/FormTextField';
 import { IconButton } from '../common/IconButton';
-import { ChipField } from './ChipField';
 import { toStyleTagOption } from './chipOptions';
 import type { ItemForm } from './useItemForm';
 

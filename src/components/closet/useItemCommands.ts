@@ -1,8 +1,8 @@
 import type { Item, ItemStatus } from '../../api/generated';
+import type { ItemFields } from '../../domain/itemFields';
 import { describeItemDeletion, describeItems } from '../../domain/itemText';
 import { useServices } from '../../services/ServicesContext';
 import { useSyncEngine } from '../../stores/closetContext';
-import type { ItemFields } from '../../stores/closetHooks';
 import { showToast } from '../../stores/toastStore';
 
 type ItemCommands = {

@@ -1,6 +1,7 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { radii, spacing } from '../../styles/metrics';
 import { createStyles } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -21,15 +22,10 @@ type Props = { isVisible: boolean; title: string; actions: SheetAction[]; onClos
 /** A sheet of actions. The chosen one runs after the sheet has closed. */
 export function ActionSheet({ actions, ...sheetProps }: Props): ReactElement {
   const styles = useStyles();
-  const chosenAction = useRef<SheetAction | null>(null);
-
-  function runChosenAction(): void {
-    chosenAction.current?.onPress();
-    chosenAction.current = null;
-  }
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   return (
-    <Sheet {...sheetProps} onClosed={runChosenAction}>
+    <Sheet {...sheetProps} onClosed={runDeferredAction}>
       <View style={styles.actions}>
         {actions.map((action) => {
           const color = action.isDestructive ? 'destructive' : 'text';
@@ -39,7 +35,7 @@ export function ActionSheet({ actions, ...sheetProps }: Props): ReactElement {
               accessibilityLabel={action.label}
               accessibilityHint={action.description}
               onPress={() => {
-                chosenAction.current = action;
+                deferAction(action.onPress);
                 sheetProps.onClose();
               }}
               style={styles.action}

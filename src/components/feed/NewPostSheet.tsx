@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { OutfitPickerSheet } from '../outfit/OutfitPickerSheet';
 
 type Props = { isVisible: boolean; onClose: () => void };
@@ -8,21 +9,16 @@ type Props = { isVisible: boolean; onClose: () => void };
 /** Chooses an outfit, then opens the post form once the sheet has closed. */
 export function NewPostSheet(props: Props): ReactElement {
   const navigation = useNavigation();
-  const chosenOutfitId = useRef<string | null>(null);
-
-  function openPostForm(): void {
-    if (chosenOutfitId.current) {
-      navigation.navigate('CreatePost', { outfitId: chosenOutfitId.current });
-      chosenOutfitId.current = null;
-    }
-  }
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   return (
     <OutfitPickerSheet
       {...props}
       title="Post an outfit"
-      onSelect={(outfit) => (chosenOutfitId.current = outfit.id)}
-      onClosed={openPostForm}
+      onSelect={(outfit) =>
+        deferAction(() => navigation.navigate('CreatePost', { outfitId: outfit.id }))
+      }
+      onClosed={runDeferredAction}
     />
   );
 }

@@ -13,11 +13,11 @@ import { type NewPost, useCreatePost } from '../../queries/posts';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../stores/toastStore';
 import { CARD_ASPECT_RATIO, radii } from '../../styles/metrics';
-import { ChipField } from '../closet/ChipField';
 import { toStyleTagOption } from '../closet/chipOptions';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { ChipField } from '../common/ChipField';
 import { FormTextField } from '../common/FormTextField';
 import { ScreenContent } from '../common/ScreenContent';
 

@@ -6,6 +6,10 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   other: 'Something else',
 };
 
+export function formatHashtags(styleTags: readonly string[]): string {
+  return styleTags.map((tag) => `#${tag}`).join(' ');
+}
+
 /** Returns null for a visible post. */
 export function getHiddenLabel(post: Pick<Post, 'status' | 'is_under_review'>): string | null {
   if (post.status === 'visible') {

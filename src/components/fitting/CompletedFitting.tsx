@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getMediaSource } from '../../api/client';
 import type { Fitting } from '../../api/generated';
 import { useItemList } from '../../hooks/useItemList';
+import { refetchActiveFittings } from '../../queries/fittings';
 import { spacing } from '../../styles/metrics';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -32,7 +33,7 @@ export function CompletedFitting({ fitting, resultUrl, onRegenerated }: Props): 
   const items = useItemList(fitting.item_ids);
   const resultRef = useRef<View>(null);
   const { shareView, isSharing } = useShareView(resultRef);
-  const result = useImageLoad();
+  const result = useImageLoad(refetchActiveFittings);
   const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]['value']>('after');
   const beforeSource = fitting.body_photo_url ? getMediaSource(fitting.body_photo_url) : null;
 

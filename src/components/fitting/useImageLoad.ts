@@ -12,8 +12,8 @@ type ImageLoad = {
   handlers: Pick<ImageProps, 'onLoad' | 'onError'>;
 };
 
-/** Tracks the loading of one image. */
-export function useImageLoad(): ImageLoad {
+/** Tracks the loading of one image. `retry` calls `renewUrl`, since a signed URL can have expired. */
+export function useImageLoad(renewUrl: () => void): ImageLoad {
   const [aspectRatio, setAspectRatio] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -23,12 +23,16 @@ export function useImageLoad(): ImageLoad {
     aspectRatio,
     attemptCount,
     retry() {
+      renewUrl();
       setHasFailed(false);
       setAttemptCount(attemptCount + 1);
     },
     handlers: {
-      // Only the first load counts: a resized view reloads a rescaled image, whose ratio is rounded.
-      onLoad: ({ source }) => setAspectRatio((ratio) => ratio ?? source.width / source.height),
+      onLoad({ source }) {
+        setHasFailed(false);
+        // Only the first load counts: a resized view reloads a rescaled image with a rounded ratio.
+        setAspectRatio((ratio) => ratio ?? source.width / source.height);
+      },
       onError: () => setHasFailed(true),
     },
   };

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import type { Fitting, Item, Outfit } from '../../api/generated';
 import {
   buildFittingRequest,
@@ -11,7 +10,7 @@ import {
 import { MAX_OUTFIT_ITEMS } from '../../domain/outfitSlots';
 import { useCurrentMinute } from '../../hooks/useToday';
 import { useCreateFitting, useFittingHistory } from '../../queries/fittings';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 
 export const TOO_MANY_ITEMS_MESSAGE = `You can try on up to ${MAX_OUTFIT_ITEMS} pieces at once.`;
 
@@ -47,7 +46,7 @@ export function useStartFitting(): FittingStarter {
     try {
       return await createFitting.mutateAsync(buildFittingRequest(itemIds, outfit));
     } catch (error) {
-      showToast(getErrorMessage(error));
+      showErrorToast(error);
       return null;
     } finally {
       isRequestInFlight.current = false;

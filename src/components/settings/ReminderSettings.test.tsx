@@ -1,9 +1,9 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { ServicesContext } from '../../services/ServicesContext';
-import type { DateTimeInputProps, ReminderTime, Services } from '../../services/types';
+import { queryClient } from '../../queries/queryClient';
+import type { DateTimeInputProps, ReminderTime } from '../../services/types';
+import { createQueryWrapper } from '../../testing/queryWrapper';
 import { ReminderSettings } from './ReminderSettings';
 
 function renderSettings({ time = null as ReminderTime | null, isPermitted = true }) {
@@ -23,18 +23,14 @@ function renderSettings({ time = null as ReminderTime | null, isPermitted = true
       <View accessibilityLabel={props.label} {...props} />
     ),
   };
-  const options = { gcTime: Infinity };
-  render(
-    <ServicesContext value={services as unknown as Services}>
-      <QueryClientProvider
-        client={new QueryClient({ defaultOptions: { queries: options, mutations: options } })}
-      >
-        <ReminderSettings />
-      </QueryClientProvider>
-    </ServicesContext>,
-  );
+  render(<ReminderSettings />, { wrapper: createQueryWrapper(services) });
   return { device, openSystemSettings };
 }
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  queryClient.clear();
+});
 
 it('reschedules the reminder at the chosen time', async () => {
   const { device } = renderSettings({ time: { hour: 7, minute: 30 } });

@@ -3,9 +3,9 @@ import { xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { showToast } from '../../stores/toastStore';
-import type { ChipProps } from '../common/Chip';
-import { ChipGroup, type ChipOption } from '../common/ChipGroup';
-import { FormField } from '../common/FormField';
+import type { ChipProps } from './Chip';
+import { ChipGroup, type ChipOption } from './ChipGroup';
+import { FormField } from './FormField';
 
 type Props = {
   /** An array value allows several choices. */
