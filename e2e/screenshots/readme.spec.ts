@@ -1,7 +1,11 @@
+import type { Page } from '@playwright/test';
+import { dropWhile } from 'es-toolkit';
 import sharp from 'sharp';
 
+import type { Weather } from '../../src/api/generated';
 import { getDemoAccount } from '../support/api';
 import { captureVariant, joinImages } from '../support/capture';
+import { API_URL } from '../support/environment';
 import { openApp, test } from '../support/fixtures';
 
 /** Each screen's path, and a text that shows once its data has loaded. */
@@ -31,13 +35,26 @@ async function frameImage(image: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
+/** Makes the hourly forecast start in the morning, whenever the picture is taken. */
+async function showMorningWeather(page: Page): Promise<void> {
+  await page.route(`${API_URL}/weather*`, async (route) => {
+    const weather: Weather = await (await route.fetch()).json();
+    const hourly_forecast = dropWhile(
+      weather.hourly_forecast,
+      ({ time }) => !time.endsWith('07:00'),
+    );
+    await route.fulfill({ json: { ...weather, hourly_forecast } });
+  });
+}
+
 test('the picture in the README', async ({ page }) => {
   const account = await getDemoAccount();
+  await showMorningWeather(page);
   const images = [];
   for (const [path, text] of Object.entries(SCREENS)) {
     await openApp(page, account, path);
     await page.getByText(text).first().waitFor();
-    await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await page.waitForLoadState('networkidle');
     images.push(await frameImage(await captureVariant(page)));
   }
   const picture = await joinImages(images, { scale: 0.5, gap: 16, background: 'transparent' });

@@ -7,6 +7,7 @@ import { ListRow } from '../components/common/ListRow';
 import { NavigationHeader } from '../components/common/NavigationHeader';
 import { Screen } from '../components/common/Screen';
 import { ScreenContent } from '../components/common/ScreenContent';
+import { Section } from '../components/common/Section';
 import { BlockedPeopleRow } from '../components/settings/BlockedPeopleRow';
 import { ExportRow } from '../components/settings/ExportRow';
 import { IdentitySettings } from '../components/settings/IdentitySettings';
@@ -20,18 +21,24 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
     <Screen>
       <NavigationHeader title="Settings" />
       <ScreenContent>
-        <PreferenceSettings />
-        <ReminderSettings />
-        <IdentitySettings />
-        <ListGroup>
-          <BlockedPeopleRow />
-          <ExportRow />
-          <ListRow
-            icon="information-outline"
-            label="Data credits"
-            onPress={() => navigation.navigate('Credits')}
-          />
-        </ListGroup>
+        <Section title="Preferences">
+          <PreferenceSettings />
+          <ReminderSettings />
+        </Section>
+        <Section title="Account">
+          <IdentitySettings />
+        </Section>
+        <Section title="Privacy and data">
+          <ListGroup>
+            <BlockedPeopleRow />
+            <ExportRow />
+            <ListRow
+              icon="information-outline"
+              label="Data credits"
+              onPress={() => navigation.navigate('Credits')}
+            />
+          </ListGroup>
+        </Section>
         <SessionSettings />
         <AppText variant="caption" color="secondaryText" isCentered>
           Wearcast {Constants.expoConfig?.version}

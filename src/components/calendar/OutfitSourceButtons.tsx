@@ -8,17 +8,20 @@ import { useDeferredAction } from '../../hooks/useDeferredAction';
 import type { Wear } from '../../hooks/useLogWear';
 import { spacing } from '../../styles/metrics';
 import { ItemPickerSheet } from '../closet/ItemPickerSheet';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { OutfitPickerSheet } from '../outfit/OutfitPickerSheet';
 
 type Props = {
   verb: 'Log' | 'Plan';
+  /** Says what the buttons do on this day. */
+  prompt: string;
   /** Called after the sheet has closed, so that it may show a dialog. */
   onSelect: (selection: Wear) => void;
 };
 
 /** Picks a saved outfit or a set of items. */
-export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
+export function OutfitSourceButtons({ verb, prompt, onSelect }: Props): ReactElement {
   const [openSheet, setOpenSheet] = useState<'outfit' | 'items' | null>(null);
   const [itemIds, setItemIds] = useState<string[]>([]);
   const { deferAction, runDeferredAction } = useDeferredAction();
@@ -35,8 +38,11 @@ export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
   const sheetProps = { onClose: () => setOpenSheet(null), onClosed: runDeferredAction };
   return (
     <View style={styles.buttons}>
+      <AppText variant="label" color="secondaryText" style={styles.prompt}>
+        {prompt}
+      </AppText>
       <Button
-        label={`${verb} an outfit`}
+        label="Saved outfit"
         icon="tshirt-crew-outline"
         variant="secondary"
         size="small"
@@ -44,8 +50,8 @@ export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
         style={styles.button}
       />
       <Button
-        label="Pick items"
-        icon="hanger"
+        label="From closet"
+        icon="wardrobe-outline"
         variant="secondary"
         size="small"
         onPress={() => setOpenSheet('items')}
@@ -54,13 +60,13 @@ export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
       <OutfitPickerSheet
         {...sheetProps}
         isVisible={openSheet === 'outfit'}
-        title={`${verb} an outfit`}
+        title={`${verb} a saved outfit`}
         onSelect={(outfit) => submitSelection({ itemIds: outfit.item_ids, outfitId: outfit.id })}
       />
       <ItemPickerSheet
         {...sheetProps}
         isVisible={openSheet === 'items'}
-        title="Pick items"
+        title={`${verb} from your closet`}
         selectedIds={itemIds}
         onSelect={({ id }) => setItemIds(xor(itemIds, [id]))}
         footer={
@@ -81,5 +87,6 @@ export function OutfitSourceButtons({ verb, onSelect }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  prompt: { width: '100%' },
   button: { flexGrow: 1 },
 });
