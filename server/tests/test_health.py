@@ -4,6 +4,7 @@ from contextlib import contextmanager
 from psycopg import sql
 
 from tests.databases import connect_to_server, get_database_name
+from tests.full_disk import fail_file_writes
 
 
 @contextmanager
@@ -34,6 +35,13 @@ async def test_health_reports_missing_media_directory(client, settings):
     shutil.rmtree(settings.media_directory)
 
     response = await client.get("/health")
+
+    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
+
+
+async def test_health_reports_full_disk(client):
+    with fail_file_writes():
+        response = await client.get("/health")
 
     assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
 

@@ -2,6 +2,8 @@
 
 import json
 import logging
+from collections.abc import Mapping
+from typing import Any
 
 from fastapi import FastAPI, Response
 from fastapi.exceptions import RequestValidationError
@@ -24,12 +26,17 @@ CODE_BY_HTTP_STATUS = {
 }
 
 
+def build_field_error(entry: Mapping[str, Any]) -> FieldError:
+    """Convert one pydantic error. The rejected input is left out because it can be a password."""
+    source, *location = entry["loc"]
+    if entry["type"] == "json_invalid":
+        message = f"invalid JSON at character {location[0]}: {entry['ctx']['error']}"
+        return FieldError(field=source, message=message)
+    return FieldError(field=".".join(map(str, location)) or source, message=entry["msg"])
+
+
 def convert_validation_error(error: RequestValidationError) -> ApiError:
-    # The rejected input is left out because it can be a password.
-    details = [
-        FieldError(field=".".join(map(str, entry["loc"][1:] or entry["loc"])), message=entry["msg"])
-        for entry in error.errors()[:MAX_DETAIL_COUNT]
-    ]
+    details = [build_field_error(entry) for entry in error.errors()[:MAX_DETAIL_COUNT]]
     message = "; ".join(f"{detail.field}: {detail.message}" for detail in details)
     return ApiError(ErrorCode.VALIDATION_FAILED, message, details=details)
 
@@ -39,6 +46,10 @@ def convert_exception(error: Exception) -> ApiError:
         return error
     if isinstance(error, RequestValidationError):
         return convert_validation_error(error)
+    if isinstance(error, HTTPException) and isinstance(error.__cause__, OSError):
+        # FastAPI reports a failure to buffer an upload as a 400, which the app would not retry.
+        message = f"The temporary directory is not usable: {error.__cause__.strerror}"
+        return ApiError(ErrorCode.STORAGE_UNAVAILABLE, message)
     if isinstance(error, HTTPException):
         code = CODE_BY_HTTP_STATUS.get(error.status_code, ErrorCode.BAD_REQUEST)
         return ApiError(code, error.detail, headers=dict(error.headers or {}))

@@ -15,6 +15,7 @@ from pydantic import (
     model_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from uvicorn.config import STARTUP_FAILURE
 
 MIN_SECRET_KEY_LENGTH = 32
 
@@ -95,4 +96,7 @@ def load_production_settings() -> ProductionSettings:
             f"{str(entry['loc'][0]).upper()}: {entry['msg']}" if entry["loc"] else entry["msg"]
             for entry in error.errors()
         ]
-        sys.exit("\n  ".join(["The environment variables are incomplete or invalid:", *lines]))
+        heading = "The environment variables are incomplete or invalid:"
+        print(heading, *lines, sep="\n  ", file=sys.stderr)
+        # After any other status, uvicorn would keep replacing the worker.
+        sys.exit(STARTUP_FAILURE)

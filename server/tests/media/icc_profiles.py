@@ -15,7 +15,7 @@ HEADER_BYTES = 128
 TAG_TYPE_BYTES = 8
 
 
-def build_display_p3_profile():
+def build_display_p3_profile() -> bytes:
     profile = BytesIO(ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes())
     content = profile.getvalue()
     for tag, primary in PRIMARIES.items():

@@ -6,6 +6,7 @@ from PIL import ExifTags, Image
 from tests.images import build_jpeg, encode_test_image, open_image
 from tests.media.icc_profiles import build_display_p3_profile
 from wearcast.errors import ApiError
+from wearcast.media import images
 from wearcast.media.images import encode_image, transcode_image
 from wearcast.media.models import MediaPurpose
 
@@ -137,3 +138,19 @@ def test_cutout_keeps_transparency():
     alphas = [open_image(file).getpixel((0, 0))[3] for file in (stored.content, stored.thumbnail)]
 
     assert alphas == [0, 0]
+
+
+@pytest.mark.parametrize(
+    ("size", "expected_lock_state"), [((1200, 1600), False), ((3000, 3000), True)]
+)
+def test_only_large_images_are_decoded_one_at_a_time(monkeypatch, size, expected_lock_state):
+    lock_states = []
+
+    def record_lock_state(image):
+        lock_states.append(images.large_image_lock.locked())
+
+    monkeypatch.setattr(images, "read_orientation", record_lock_state)
+
+    images.decode_image(build_jpeg(size))
+
+    assert lock_states == [expected_lock_state]

@@ -3,6 +3,7 @@ import shutil
 import pytest
 from sqlalchemy import update
 
+from tests.full_disk import fail_file_writes
 from tests.images import build_jpeg, open_image
 from wearcast.rate_limits import RateLimitCounter
 
@@ -70,3 +71,10 @@ async def test_upload_recovers_after_storage_outage(client, user, settings):
 
     assert failed_response.json()["code"] == "storage_unavailable"
     assert (await upload(client, user)).status_code == 200
+
+
+async def test_upload_that_cannot_be_buffered_gets_503(client, user):
+    with fail_file_writes():
+        response = await upload(client, user, build_jpeg().ljust(2 * MEGABYTE, b"\0"))
+
+    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")

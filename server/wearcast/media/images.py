@@ -1,7 +1,9 @@
 """Decoding and encoding of images. These functions are CPU-bound: use `run_cpu_bound`."""
 
 import struct
-from contextlib import suppress
+import threading
+from collections.abc import Iterator
+from contextlib import contextmanager, nullcontext, suppress
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -12,6 +14,7 @@ from wearcast.media.models import MediaPurpose
 
 MAX_UPLOAD_BYTES = 8 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
+LARGE_PIXEL_COUNT = 8_000_000
 MAX_EDGE_PIXELS = 1600
 # The JPEG decoder also opens multi-picture files.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -30,6 +33,9 @@ TRANSPOSITION_BY_ORIENTATION: dict[object, Image.Transpose] = {
     7: Image.Transpose.TRANSVERSE,
     8: Image.Transpose.ROTATE_90,
 }
+
+# A file of a few kilobytes can take 16 bytes per pixel to decode, so large images take turns.
+large_image_lock = threading.Lock()
 
 
 @dataclass(frozen=True)
@@ -105,26 +111,34 @@ def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Imag
     return image if image.mode == "RGB" else image.convert("RGB")
 
 
-def decode_image(content: bytes, max_edge_pixels: int = MAX_EDGE_PIXELS) -> Image.Image:
-    """Return `content` as an upright sRGB image without metadata, or raise 413 or 415."""
+@contextmanager
+def report_decoding_failure() -> Iterator[None]:
     try:
-        image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
-        if image.width * image.height > MAX_PIXEL_COUNT:
-            raise Image.DecompressionBombError
-        # A JPEG can be decoded at a fraction of its size, which saves time and memory.
-        image.draft(None, get_reduced_size(image, max_edge_pixels))
-        image.load()
-        icc_profile = image.info.get("icc_profile")
-        transposition = TRANSPOSITION_BY_ORIENTATION.get(read_orientation(image))
-        image = convert_to_8_bit_channels(image)
+        yield
     except Image.DecompressionBombError as error:
         message = f"The image exceeds {MAX_PIXEL_COUNT} pixels"
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE, message) from error
     except DECODING_ERRORS as error:
         message = "The file is not a complete JPEG, PNG or WebP image"
         raise ApiError(ErrorCode.UNSUPPORTED_IMAGE, message) from error
-    # Reduced first, so that the remaining steps copy few pixels.
-    image = reduce_image(image, max_edge_pixels)
+
+
+def decode_image(content: bytes, max_edge_pixels: int = MAX_EDGE_PIXELS) -> Image.Image:
+    """Return `content` as an upright sRGB image without metadata, or raise 413 or 415."""
+    with report_decoding_failure():
+        image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+        pixel_count = image.width * image.height
+        if pixel_count > MAX_PIXEL_COUNT:
+            raise Image.DecompressionBombError
+        with large_image_lock if pixel_count > LARGE_PIXEL_COUNT else nullcontext():
+            # A JPEG can be decoded at a fraction of its size, which saves time and memory.
+            image.draft(None, get_reduced_size(image, max_edge_pixels))
+            image.load()
+            icc_profile = image.info.get("icc_profile")
+            transposition = TRANSPOSITION_BY_ORIENTATION.get(read_orientation(image))
+            image = convert_to_8_bit_channels(image)
+            # Reduced first, so that the remaining steps copy few pixels.
+            image = reduce_image(image, max_edge_pixels)
     if transposition is not None:
         image = image.transpose(transposition)
     image = convert_to_srgb(image, icc_profile)

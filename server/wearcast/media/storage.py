@@ -74,5 +74,10 @@ class MediaStorage:
             await asyncio.to_thread(remove_files)
 
     async def check_writable(self) -> None:
+        def write_test_file() -> None:
+            with tempfile.TemporaryFile(dir=self.directory) as file:
+                # A full disk still lets an empty file be created.
+                file.write(b"\0")
+
         with report_storage_failure():
-            await asyncio.to_thread(lambda: tempfile.TemporaryFile(dir=self.directory).close())
+            await asyncio.to_thread(write_test_file)
