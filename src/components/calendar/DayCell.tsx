@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatDate, type LocalDate } from '../../domain/dates';
 import type { CalendarDay } from '../../domain/plannedOutfits';
 import { formatCount } from '../../domain/text';
+import { lightColors } from '../../styles/colors';
 import { CARD_ASPECT_RATIO, MIN_TOUCH_SIZE, radii, spacing } from '../../styles/metrics';
 import { createStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -46,7 +47,13 @@ export const DayCell = memo(function DayCell({
       onPress={() => onPress(date)}
       style={[styles.cell, isPlanned && styles.planned, isSelected && styles.selected]}
     >
-      <View style={[styles.tile, isSelected && styles.selectedTile, record && styles.filledTile]}>
+      <View
+        style={[
+          styles.tile,
+          record && styles.filledTile,
+          isSelected && (record ? styles.selectedFilledTile : styles.selectedTile),
+        ]}
+      >
         <View style={[styles.number, isToday && styles.today]}>
           <AppText
             variant="caption"
@@ -78,6 +85,8 @@ const useStyles = createStyles((colors) => ({
   },
   selectedTile: { backgroundColor: colors.accentTint },
   filledTile: { backgroundColor: colors.garmentTile },
+  // The dark theme's tint would hide dark garments.
+  selectedFilledTile: { backgroundColor: lightColors.accentTint },
   number: { paddingHorizontal: 6, borderRadius: radii.circle },
   today: { backgroundColor: colors.accent },
   collage: { width: '84%', aspectRatio: CARD_ASPECT_RATIO },
