@@ -5,7 +5,7 @@ import { API_URL, APP_URL, getChromiumPath, getDatabaseUrl } from './e2e/support
 const API_PORT = new URL(API_URL).port;
 
 export default defineConfig({
-  // The dev server's stand-in switches are global, so tests run one at a time.
+  // The switches of the dev server's fakes are global, so tests run one at a time.
   workers: 1,
   timeout: 60_000,
   expect: { timeout: 15_000 },

@@ -1,9 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { callApi } from '../support/api';
-import { createItem, createOutfit, fetchItems } from '../support/closetApi';
+import { uploadDrawing } from '../support/api';
+import {
+  createItem,
+  createOutfit,
+  fetchItems,
+  getServerCloset,
+  updateRecord,
+} from '../support/closetApi';
 import { answerDialog, getControl, pressButton } from '../support/controls';
 import { expect, openApp, test } from '../support/fixtures';
+import { holdRequests } from '../support/network';
 import { choosePhotos, renderPhoto } from '../support/photos';
 
 function getPhotoSize(page: Page, mediaPath: string): Promise<number[]> {
@@ -37,7 +44,7 @@ test('acceptance check 12: deleting an item warns, then deletes its two-item out
 
   expect(await warning).toContain('This also deletes “Weekend”');
   await expect
-    .poll(() => callApi('GET', '/sync', { account }))
+    .poll(() => getServerCloset(account))
     .toMatchObject({ items: [{ name: 'Jeans' }], outfits: [] });
 });
 
@@ -50,8 +57,7 @@ test('a sync while a name is being typed keeps the text and the synced field', a
   await pressButton(page, 'Edit');
   await getControl(page, 'textbox', 'Name').fill('Half-typed na');
 
-  const body = { name: 'Other name', brand: 'Acme', updated_at: new Date().toISOString() };
-  await callApi('PATCH', `/items/${itemId}`, { account, body });
+  await updateRecord(account, `/items/${itemId}`, { name: 'Other name', brand: 'Acme' });
   await page.evaluate("document.dispatchEvent(new Event('visibilitychange'))");
   await expect(getControl(page, 'textbox', 'Brand')).toHaveValue('Acme');
   await pressButton(page, 'Save');
@@ -88,6 +94,11 @@ test('a replaced photo shows at once, and one tap restores its original', async 
   page,
   account,
 }) => {
+  // The model's confidence in a drawing changes with its weights, so the response is fixed.
+  const cutout = { cutout_path: await uploadDrawing(account, 'item'), is_confident: true };
+  await page.route('**/ai/cutouts', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: cutout }),
+  );
   await openApp(page, account, `/items/${await createItem(account)}`);
   await pressButton(page, 'Change photo');
 
@@ -98,6 +109,19 @@ test('a replaced photo shows at once, and one tap restores its original', async 
 
   const [item] = await fetchItems(account);
   await expect.poll(() => getPhotoSize(page, item!.photo_path)).toEqual([600, 800]);
+});
+
+test('a photo change that fails after leaving the item is reported', async ({ page, account }) => {
+  await page.route('**/media', (route) => route.abort());
+  const releaseUpload = await holdRequests(page, '**/media');
+  await openApp(page, account, `/items/${await createItem(account)}`);
+  await pressButton(page, 'Change photo');
+  await Promise.all([page.waitForRequest('**/media'), pressButton(page, 'Rotate')]);
+  await pressButton(page, 'Back');
+
+  releaseUpload();
+
+  await expect(page.getByText('We couldn’t change the photo')).toBeVisible();
 });
 
 test('a long press selects several items to archive, with Undo', async ({ page, account }) => {

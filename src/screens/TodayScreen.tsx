@@ -2,12 +2,12 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Screen } from '../components/common/Screen';
-import { ForgottenItemCard } from '../components/today/ForgottenItemCard';
 import { HourlySection } from '../components/today/HourlySection';
 import { PlannedOutfitPanel } from '../components/today/PlannedOutfitPanel';
 import { SuggestionPanel } from '../components/today/SuggestionPanel';
 import { TodayHeader } from '../components/today/TodayHeader';
 import { TodayLayout } from '../components/today/TodayLayout';
+import { UnwornItemCard } from '../components/today/UnwornItemCard';
 import { WeatherSummary } from '../components/today/WeatherSummary';
 import { WeekForecast } from '../components/today/WeekForecast';
 import { WornOutfits } from '../components/today/WornOutfits';
@@ -91,9 +91,7 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
       >
         {weather && <HourlySection hours={weather.hourly_forecast} />}
         {weather && <WeekForecast today={today} weather={weather} />}
-        {weather && (
-          <ForgottenItemCard date={today} weather={weather} onSelect={suggestOutfitsWith} />
-        )}
+        {weather && <UnwornItemCard date={today} weather={weather} onSelect={suggestOutfitsWith} />}
       </TodayLayout>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { getMediaSource } from '../api/client';
+import type { ItemPhoto } from '../domain/itemFields';
 import { useServices } from '../services/ServicesContext';
 import type { ClosetState } from '../sync/closetState';
 import {
@@ -9,7 +10,6 @@ import {
   getThumbnailDirectory,
   getThumbnailFileName,
   type ImageSize,
-  type ItemPhoto,
 } from '../sync/itemImages';
 import { getLocalPhotoPath, getPhotoPath } from '../sync/operations';
 import { useClosetState, useSyncEngine } from './closetContext';

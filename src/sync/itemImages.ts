@@ -1,7 +1,6 @@
-import type { Item } from '../api/generated';
+import type { ItemPhoto } from '../domain/itemFields';
 
 export type ImageSize = 'thumbnail' | 'full';
-export type ItemPhoto = Pick<Item, 'photo_path' | 'cutout_path' | 'use_cutout'>;
 
 export function getDisplayedPath({ photo_path, cutout_path, use_cutout }: ItemPhoto): string {
   return use_cutout && cutout_path !== null ? cutout_path : photo_path;

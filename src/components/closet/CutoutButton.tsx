@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ItemPhoto } from '../../sync/itemImages';
+import type { ItemPhoto } from '../../domain/itemFields';
 import { IconButton } from '../common/IconButton';
 import { PhotoButton } from './PhotoButton';
 

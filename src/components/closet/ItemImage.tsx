@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Item } from '../../api/generated';
+import type { ItemPhoto } from '../../domain/itemFields';
 import { useItemImageSource } from '../../stores/closetImages';
-import type { ItemPhoto } from '../../sync/itemImages';
 import { RoundedPhoto } from './RoundedPhoto';
 
 type Props = { item: ItemPhoto & Pick<Item, 'id'>; size?: 'thumbnail' | 'full' };
@@ -15,7 +15,7 @@ export function ItemImage({ item, size = 'thumbnail' }: Props): ReactElement {
   const thumbnailSource = useItemImageSource(item, 'thumbnail');
   const imageProps = {
     source,
-    // The downloaded thumbnail stands in for the full image while it loads, and offline.
+    // The downloaded thumbnail is shown while the full image loads, and offline.
     placeholder: size === 'full' ? thumbnailSource : undefined,
     placeholderContentFit: 'contain',
     contentFit: 'contain',

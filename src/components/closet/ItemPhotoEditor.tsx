@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -5,7 +6,7 @@ import { getErrorMessage } from '../../api/errorMessages';
 import type { Item } from '../../api/generated';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { type PhotoSource, usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { useChangeItemPhoto } from '../../queries/itemPhoto';
+import { type PhotoChange, useChangeItemPhoto } from '../../queries/itemPhoto';
 import { useClosetActions } from '../../stores/closetHooks';
 import { showToast } from '../../stores/toastStore';
 import { spacing } from '../../styles/metrics';
@@ -19,13 +20,27 @@ import { PhotoProgress } from './PhotoProgress';
 
 type Props = { item: Item };
 
+function describeFailure(error: unknown): string {
+  return `We couldn’t change the photo. ${getErrorMessage(error)}`;
+}
+
 /** An item's large photo, with the controls that switch its cutout, rotate it and replace it. */
 export function ItemPhotoEditor({ item }: Props): ReactElement {
+  const navigation = useNavigation();
   const { updateItem } = useClosetActions();
   const pickPhotos = usePhotoPicker();
   const isOnline = useIsOnline();
-  const { mutate: changePhoto, isPending, error, variables } = useChangeItemPhoto(item);
+  const { mutateAsync, isPending, error, variables } = useChangeItemPhoto(item);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function changePhoto(change: PhotoChange): void {
+    mutateAsync(change).catch((changeError: unknown) => {
+      // The banner is not visible once the user has left the screen.
+      if (!navigation.isFocused()) {
+        showToast(describeFailure(changeError));
+      }
+    });
+  }
 
   function openSheet(): void {
     if (isOnline) {
@@ -63,7 +78,7 @@ export function ItemPhotoEditor({ item }: Props): ReactElement {
       {error && (
         <Banner
           tone="error"
-          message={`We couldn’t change the photo. ${getErrorMessage(error)}`}
+          message={describeFailure(error)}
           action={{ label: 'Retry', onPress: () => changePhoto(variables) }}
         />
       )}

@@ -13,7 +13,7 @@ import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
 import { PostImage } from './PostImage';
-import { REPORT_REASON_LABELS } from './postText';
+import { formatHashtags, REPORT_REASON_LABELS } from './postText';
 
 const DECISION_MESSAGES = { hide: 'Post hidden', restore: 'Post restored' };
 
@@ -52,7 +52,7 @@ export function ReportedPostCard({ post }: Props): ReactElement {
           </AppText>
           <AppText variant="small">{post.caption}</AppText>
           <AppText variant="caption" color="secondaryText">
-            {post.style_tags.map((tag) => `#${tag}`).join(' ')}
+            {formatHashtags(post.style_tags)}
           </AppText>
         </View>
       </View>

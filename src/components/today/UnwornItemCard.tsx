@@ -6,7 +6,7 @@ import type { Weather } from '../../api/generated';
 import { getCurrentConditions } from '../../domain/conditions';
 import { formatRelativeDate, type LocalDate } from '../../domain/dates';
 import { getItemName } from '../../domain/itemText';
-import { selectForgottenItem } from '../../domain/recommendation';
+import { selectUnwornItem } from '../../domain/recommendation';
 import { useItems } from '../../stores/closetHooks';
 import { spacing } from '../../styles/metrics';
 import { ItemTile } from '../closet/ItemTile';
@@ -16,11 +16,11 @@ import { Section } from '../common/Section';
 
 type Props = { date: LocalDate; weather: Weather; onSelect: (itemId: string) => void };
 
-export function ForgottenItemCard({ date, weather, onSelect }: Props): ReactElement | null {
+export function UnwornItemCard({ date, weather, onSelect }: Props): ReactElement | null {
   const navigation = useNavigation();
   const items = useItems();
   const item = useMemo(
-    () => selectForgottenItem(items, getCurrentConditions(weather), date),
+    () => selectUnwornItem(items, getCurrentConditions(weather), date),
     [items, weather, date],
   );
   if (!item) {

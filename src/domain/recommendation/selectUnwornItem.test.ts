@@ -1,6 +1,6 @@
 import { buildClosetItems, buildItem } from '../../testing/builders';
 import { addDays } from '../dates';
-import { selectForgottenItem } from './forgottenItem';
+import { selectUnwornItem } from './selectUnwornItem';
 
 const DATE = '2027-03-10';
 const MILD = { feelsC: 15, lowestFeelsC: 15, isRainLikely: false, code: 2 };
@@ -8,13 +8,13 @@ const MILD = { feelsC: 15, lowestFeelsC: 15, isRainLikely: false, code: 2 };
 it('selects an unworn item that suits the weather', () => {
   const item = buildItem();
 
-  expect(selectForgottenItem([item], MILD, DATE)).toBe(item);
+  expect(selectUnwornItem([item], MILD, DATE)).toBe(item);
 });
 
 it.each([{ warmth: 5 }, { last_worn_on: '2027-03-01' }, { is_unavailable: true }])(
   'skips an item with %j',
   (fields) => {
-    expect(selectForgottenItem([buildItem(fields)], MILD, DATE)).toBeUndefined();
+    expect(selectUnwornItem([buildItem(fields)], MILD, DATE)).toBeUndefined();
   },
 );
 
@@ -22,7 +22,7 @@ it('varies from day to day', () => {
   const items = buildClosetItems();
 
   const choices = [0, 1, 2, 3, 4, 5, 6].map((day) =>
-    selectForgottenItem(items, MILD, addDays(DATE, day)),
+    selectUnwornItem(items, MILD, addDays(DATE, day)),
   );
 
   expect(new Set(choices).size).toBeGreaterThan(2);

@@ -8,7 +8,7 @@ import { getRandomFraction, hashText } from './random';
 import { isAvailable, isSuitable } from './suitability';
 
 /** Returns an unworn item that suits the weather. The choice changes from day to day. */
-export function selectForgottenItem(
+export function selectUnwornItem(
   items: readonly Item[],
   conditions: Conditions,
   date: LocalDate,
