@@ -69,7 +69,13 @@ export function Chip({
 }
 
 const useStyles = createStyles((colors) => ({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', maxWidth: '100%' },
+  // The padding keeps rows apart once large text has outgrown the minimum height.
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 3,
+    justifyContent: 'center',
+    maxWidth: '100%',
+  },
   chip: {
     minWidth: MIN_TOUCH_SIZE,
     flexDirection: 'row',

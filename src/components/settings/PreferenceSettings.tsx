@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { clamp } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { ProfileUpdate } from '../../api/generated';
 import { usePermissionPrompt } from '../../hooks/usePermissionPrompt';
@@ -14,7 +15,10 @@ import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
 import { CurrencySheet } from './CurrencySheet';
 
+const UNIT_PICKER_WIDTH = 112;
+
 export function PreferenceSettings(): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const { location } = useServices();
   const showPermissionPrompt = usePermissionPrompt();
@@ -45,7 +49,7 @@ export function PreferenceSettings(): ReactElement {
             <TemperatureUnitPicker
               value={profile.temp_unit}
               onChange={(unit) => savePreference({ temp_unit: unit })}
-              style={styles.unitPicker}
+              style={{ width: UNIT_PICKER_WIDTH * clamp(fontScale, 1, 1.3) }}
             />
           }
         />
@@ -77,5 +81,3 @@ export function PreferenceSettings(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ unitPicker: { width: 112 } });
