@@ -9,6 +9,8 @@ from sqlalchemy import DateTime, Enum, MetaData, Text
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
+from wearcast.connection_pool import FairPool
+
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 
@@ -38,6 +40,7 @@ def create_enum_type(enum_class: type[StrEnum]) -> Enum:
 def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
     return create_async_engine(
         database_url,
+        poolclass=FairPool,
         pool_size=pool_size,
         max_overflow=pool_size,
         pool_timeout=POOL_TIMEOUT_SECONDS,
