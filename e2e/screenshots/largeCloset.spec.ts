@@ -8,6 +8,7 @@ import { getServerCloset } from '../support/closetApi';
 import { openTab, pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { openApp, test } from '../support/fixtures';
+import { getOutfitPages } from '../support/todaySteps';
 
 const ITEM_COUNT = 2_000;
 const LONG_NAME = 'Hand-finished Donegal fisherman’s jumper';
@@ -26,7 +27,7 @@ test('2,000 items with long names', async ({ page }) => {
     route.fulfill({ json: { ...closet, items, outfits } }),
   );
   await openApp(page, account);
-  await page.getByRole('button', { name: LONG_NAME }).first().click();
+  await getOutfitPages(page).first().getByRole('button').first().click();
   await captureScreen(page, 'large-closet-swap');
   await pressButton(page, 'Close');
 

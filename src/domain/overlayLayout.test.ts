@@ -7,12 +7,18 @@ const getTop = ({ y, height }: ItemPlacement) => y - height / 2;
 const getBottom = ({ y, height }: ItemPlacement) => y + height / 2;
 
 function placeItem(category: Category, aspectRatio?: number): ItemPlacement {
-  return buildOverlayLayout([{ id: 'item', category }], { item: aspectRatio })[0]!;
+  return buildOverlayLayout([{ id: 'item', category, use_cutout: true }], {
+    item: aspectRatio,
+  })[0]!;
 }
 
 function placeItems(categories: Category[]): ItemPlacement[] {
   return buildOverlayLayout(
-    categories.map((category, index) => ({ id: `${category}-${index}`, category })),
+    categories.map((category, index) => ({
+      id: `${category}-${index}`,
+      category,
+      use_cutout: true,
+    })),
   );
 }
 
@@ -34,6 +40,12 @@ it.each([0.4, 2])('gives an image of aspect ratio %d a box of that shape', (aspe
   const { width, height } = placeItem('top', aspectRatio);
 
   expect((width * CANVAS_ASPECT_RATIO) / height).toBeCloseTo(aspectRatio);
+});
+
+it('puts a photo without a cutout beside the body', () => {
+  const [placement] = buildOverlayLayout([{ id: 'item', category: 'top', use_cutout: false }]);
+
+  expect(placement!.x + placement!.width / 2).toBeLessThan(0.25);
 });
 
 it('keeps accessories apart', () => {

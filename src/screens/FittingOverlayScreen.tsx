@@ -49,7 +49,7 @@ export function FittingOverlayScreen({ route }: StackScreenProps<'FittingOverlay
       >
         {items.every((item) => item.use_cutout)
           ? 'Your clothes, layered over your photo'
-          : 'Pieces without a cutout keep their background'}
+          : 'Pieces without a cutout start beside you'}
       </AppText>
       {photo.hasFailed && (
         <Banner

@@ -148,7 +148,13 @@ export function Sheet({
 
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
-  background: { borderRadius: radii.sheet, backgroundColor: colors.background },
+  // The border marks the sheet's edge in the dark theme, where the backdrop barely shows.
+  background: {
+    borderRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
   handle: { backgroundColor: colors.divider },
   header: {
     flexDirection: 'row',
