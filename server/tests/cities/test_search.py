@@ -82,6 +82,11 @@ def test_own_name_precedes_alternate_name_of_larger_city(name):
     assert find_cities(name)[0][0] == name
 
 
+@pytest.mark.parametrize(("query", "expected"), [("Hanover", "Hannover"), ("Odessa", "Odesa")])
+def test_spelling_variant_of_larger_city_comes_first(query, expected):
+    assert find_cities(query)[0][0] == expected
+
+
 def test_small_city_with_exact_name_is_not_crowded_out():
     assert ("Bo", "Sierra Leone") in find_cities("bo")
 

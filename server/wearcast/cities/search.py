@@ -5,6 +5,7 @@ import re
 from array import array
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterator
+from difflib import SequenceMatcher
 from functools import cache
 from itertools import islice
 from pathlib import Path
@@ -21,11 +22,17 @@ PRIMARY_NAMES_FILE = DATA_DIRECTORY / "primary_names.tsv.gz"
 ALTERNATE_NAMES_FILE = DATA_DIRECTORY / "alternate_names.tsv.gz"
 
 MAX_RESULT_COUNT = 10
+MIN_VARIANT_SIMILARITY = 0.85
 
 
 def normalize_name(name: str) -> str:
     """Return `name` as lower-case ASCII words that are separated by single spaces."""
     return " ".join(re.findall(r"[a-z0-9]+", re.sub(r"['`]", "", anyascii(name).lower())))
+
+
+def is_spelling_variant(name: str, query: str) -> bool:
+    """Return whether `query` differs from `name` as little as "hanover" does from "Hannover"."""
+    return SequenceMatcher(None, normalize_name(name), query).ratio() >= MIN_VARIANT_SIMILARITY
 
 
 class LineTable:
@@ -89,7 +96,12 @@ class CityIndex:
         indexes = sorted(islice(dict.fromkeys(candidates), MAX_RESULT_COUNT))
         if primary_matches:
             # Dayton was once called Venice, and must not precede the smaller city of that name.
-            indexes.sort(key=lambda index: index not in primary_matches + prefix_matches)
+            demoted_indexes = {
+                index
+                for index in set(alternate_matches).difference(primary_matches, prefix_matches)
+                if not is_spelling_variant(self.get_city(index).name, prefix)
+            }
+            indexes.sort(key=lambda index: index in demoted_indexes)
         return indexes
 
     def find_cities(self, query: str) -> list[City]:
