@@ -14,6 +14,16 @@ async def test_validation_error_names_field_without_repeating_value(client):
     assert "secret" not in response.text
 
 
+async def test_json_syntax_error_names_body_and_position(client):
+    headers = {"Content-Type": "application/json"}
+
+    response = await client.post("/auth/sign-in", content='{"email" 1}', headers=headers)
+
+    assert response.json()["details"] == [
+        {"field": "body", "message": "invalid JSON at character 9: Expecting ':' delimiter"}
+    ]
+
+
 @pytest.mark.parametrize(
     "content",
     [

@@ -1,6 +1,8 @@
 import httpx
 from pydantic import HttpUrl, SecretStr
 
+OVERLOAD_STATUS_CODES = (429, 503)
+
 
 def create_model_client(base_url: HttpUrl, api_key: SecretStr | None) -> httpx.AsyncClient:
     """Return a client for a model server.

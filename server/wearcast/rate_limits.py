@@ -41,6 +41,10 @@ class RateLimit:
         return f"{self.name}:{hashlib.sha256(str(subject).encode()).hexdigest()}"
 
 
+def build_retry_headers(delay: timedelta) -> dict[str, str]:
+    return {"Retry-After": str(math.ceil(delay.total_seconds()))}
+
+
 async def consume_rate_limit(session: AsyncSession, limit: RateLimit, subject: UUID | str) -> None:
     """Count one request by `subject`, a user ID or a string, and raise 429 above the limit.
 
@@ -72,7 +76,7 @@ async def consume_rate_limit(session: AsyncSession, limit: RateLimit, subject: U
         raise ApiError(
             limit.error_code,
             f"Rate limit '{limit.name}' allows {limit.max_count} requests per {limit.window}",
-            headers={"Retry-After": str(math.ceil((expires_at - now).total_seconds()))},
+            headers=build_retry_headers(expires_at - now),
         )
 
 

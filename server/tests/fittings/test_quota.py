@@ -10,7 +10,7 @@ from wearcast.fittings.generator import FittingError
 from wearcast.fittings.quota import compute_reset_time
 
 
-async def use_all_tries(fittings):
+async def exhaust_quota(fittings):
     for _ in range(10):
         await fittings.start_fitting()
 
@@ -27,7 +27,7 @@ def move_clock(travel):
 
 
 async def test_eleventh_request_is_refused(fittings):
-    await use_all_tries(fittings)
+    await exhaust_quota(fittings)
 
     response = await fittings.request_fitting()
 
@@ -69,7 +69,7 @@ async def test_refused_request_does_not_count(fittings):
 @pytest.mark.parametrize(
     ("timestamp", "expected_count"), [("2020-01-15T14:59:59Z", 9), ("2020-01-15T15:00:00Z", 10)]
 )
-async def test_tries_return_at_local_midnight(fittings, move_clock, timestamp, expected_count):
+async def test_quota_resets_at_local_midnight(fittings, move_clock, timestamp, expected_count):
     await fittings.update_profile(time_zone="Asia/Tokyo")
     await fittings.run_fitting()
 
@@ -79,7 +79,7 @@ async def test_tries_return_at_local_midnight(fittings, move_clock, timestamp, e
 
 
 async def test_next_day_starts_a_new_count(fittings, move_clock):
-    await use_all_tries(fittings)
+    await exhaust_quota(fittings)
     move_clock("2020-01-16T00:00:00Z")
 
     await fittings.start_fitting()
@@ -87,8 +87,8 @@ async def test_next_day_starts_a_new_count(fittings, move_clock):
     assert await fittings.get_remaining_count() == 9
 
 
-async def test_time_zone_in_which_it_is_tomorrow_gives_no_try_back(fittings, move_clock):
-    await use_all_tries(fittings)
+async def test_time_zone_in_which_it_is_tomorrow_does_not_reset_quota(fittings, move_clock):
+    await exhaust_quota(fittings)
 
     await fittings.update_profile(time_zone="Pacific/Kiritimati")
 

@@ -10,12 +10,11 @@ from wearcast.fittings.enums import FittingFailure
 from wearcast.fittings.generator import FittingError, FittingGenerator, Garment
 from wearcast.fittings.input_images import compose_garments, prepare_body_photo
 from wearcast.media.images import MAX_UPLOAD_BYTES, encode_jpeg
-from wearcast.model_client import create_model_client
+from wearcast.model_client import OVERLOAD_STATUS_CODES, create_model_client
 from wearcast.settings import FittingSettings
 
 # Room for the base64 of the largest image that an upload may be, and for the JSON around it.
 MAX_REPLY_BYTES = MAX_UPLOAD_BYTES * 4 // 3 + 4096
-OVERLOAD_STATUS_CODES = (429, 503)
 
 PROMPT_TEMPLATE = (
     "Dress the person in the first image in the items shown in the second image: {categories}. "

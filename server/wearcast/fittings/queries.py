@@ -3,27 +3,21 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Uuid, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wearcast.errors import NotFoundError
 from wearcast.fittings.models import FittingRecord, fitting_items
 from wearcast.fittings.schemas import Fitting
+from wearcast.items.models import build_item_ids_array
 from wearcast.media.schemas import MediaSize
 from wearcast.media.signing import MediaSigner
 from wearcast.pagination import PagedQuery
 
-ITEM_IDS = (
-    select(fitting_items.c.item_id)
-    .where(fitting_items.c.record_id == FittingRecord.id)
-    .order_by(fitting_items.c.position)
-    .scalar_subquery()
-)
 SELECT_FITTINGS = select(
     FittingRecord.id,
     FittingRecord.outfit_id,
-    func.array(ITEM_IDS, type_=ARRAY(Uuid)).label("item_ids"),
+    build_item_ids_array(fitting_items, FittingRecord.id),
     FittingRecord.status,
     FittingRecord.error,
     FittingRecord.body_photo_path,

@@ -1,6 +1,5 @@
 """The daily limit of fittings."""
 
-import math
 from datetime import UTC, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -11,6 +10,7 @@ from wearcast.accounts.models import User
 from wearcast.clock import get_current_time
 from wearcast.errors import ApiError, ErrorCode
 from wearcast.fittings.models import FittingQuota
+from wearcast.rate_limits import build_retry_headers
 
 DAILY_LIMIT = 10
 # The length of the day on which daylight saving time starts.
@@ -53,5 +53,5 @@ async def consume_quota(session: AsyncSession, locked_user: User) -> None:
         raise ApiError(
             ErrorCode.FITTING_LIMIT_REACHED,
             "Daily limit reached",
-            headers={"Retry-After": str(math.ceil((quota.resets_at - now).total_seconds()))},
+            headers=build_retry_headers(quota.resets_at - now),
         )

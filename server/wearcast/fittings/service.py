@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wearcast.accounts.sessions import lock_user
@@ -12,6 +12,7 @@ from wearcast.fittings.models import FittingRecord, fitting_items
 from wearcast.fittings.quota import consume_quota
 from wearcast.fittings.schemas import FittingCreate
 from wearcast.fittings.transitions import fail_fittings
+from wearcast.items.links import insert_item_links
 from wearcast.items.models import ItemRecord
 from wearcast.outfits.models import OutfitRecord
 
@@ -54,11 +55,7 @@ async def insert_fitting(
     )
     session.add(fitting)
     await session.flush()
-    links = [
-        {"record_id": fitting.id, "item_id": item_id, "position": position}
-        for position, item_id in enumerate(item_ids)
-    ]
-    await session.execute(insert(fitting_items), links)
+    await insert_item_links(session, fitting_items, fitting.id, item_ids)
     return fitting
 
 

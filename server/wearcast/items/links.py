@@ -1,9 +1,20 @@
-"""Reading and writing the item lists of outfits, wear logs and planned outfits."""
+"""Reading and writing the item lists of outfits, wear logs, planned outfits and fittings."""
 
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Insert, Uuid, bindparam, func, insert, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Insert,
+    Table,
+    Uuid,
+    bindparam,
+    func,
+    insert,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wearcast.items.models import ItemListRecord
@@ -18,18 +29,19 @@ async def select_item_ids(
 
 
 @cache
-def build_link_insert(model: type[ItemListRecord]) -> Insert:
+def build_link_insert(link_table: Table) -> Insert:
     """Insert all links in one statement, because psycopg sends a list of rows one at a time."""
     item_ids = func.unnest(bindparam("item_ids", type_=ARRAY(Uuid)))
     links = item_ids.table_valued("item_id", with_ordinality="number").render_derived()
     rows = select(bindparam("record_id", type_=Uuid), links.c.item_id, links.c.number - 1)
-    return insert(model.item_links).from_select(["record_id", "item_id", "position"], rows)
+    return insert(link_table).from_select(["record_id", "item_id", "position"], rows)
 
 
 async def insert_item_links(
-    session: AsyncSession, model: type[ItemListRecord], record_id: UUID, item_ids: list[UUID]
+    session: AsyncSession, link_table: Table, record_id: UUID, item_ids: list[UUID]
 ) -> None:
-    await session.execute(build_link_insert(model), {"record_id": record_id, "item_ids": item_ids})
+    parameters = {"record_id": record_id, "item_ids": item_ids}
+    await session.execute(build_link_insert(link_table), parameters)
 
 
 def build_requires_item_clause(model: type[ItemListRecord], item_id: UUID) -> ColumnElement[bool]:

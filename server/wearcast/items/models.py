@@ -18,7 +18,7 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, QueryableAttribute, mapped_column
 
 from wearcast.database import Base, create_enum_type
 from wearcast.items.enums import Category, Color, ItemStatus, Season
@@ -86,6 +86,15 @@ def create_item_link_table(name: str, record_table_name: str) -> Table:
     )
 
 
+def build_item_ids_array(
+    link_table: Table, record_id: QueryableAttribute[UUID]
+) -> ColumnElement[list[UUID]]:
+    """Return the column `item_ids`: the items that `link_table` lists for `record_id`, in order."""
+    links = link_table.c
+    item_ids = select(links.item_id).where(links.record_id == record_id).order_by(links.position)
+    return func.array(item_ids.scalar_subquery(), type_=ARRAY(Uuid)).label("item_ids")
+
+
 class ItemListRecord(SyncedRecord):
     """A synced record with an ordered list of items, which it cannot outlive."""
 
@@ -96,9 +105,7 @@ class ItemListRecord(SyncedRecord):
 
     @classmethod
     def build_item_ids_column(cls) -> ColumnElement[list[UUID]]:
-        links = cls.item_links.c
-        item_ids = select(links.item_id).where(links.record_id == cls.id).order_by(links.position)
-        return func.array(item_ids.scalar_subquery(), type_=ARRAY(Uuid)).label("item_ids")
+        return build_item_ids_array(cls.item_links, cls.id)
 
     @classmethod
     def build_contains_item_clause(cls, item_id: UUID) -> ColumnElement[bool]:

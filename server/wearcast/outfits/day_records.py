@@ -27,5 +27,5 @@ async def create_day_record(
     if body.outfit_id and not await closet.filter_existing_ids(OutfitRecord, [body.outfit_id]):
         values["outfit_id"] = None
     await closet.insert_record(model, record_id, values)
-    await insert_item_links(closet.session, model, record_id, item_ids)
+    await insert_item_links(closet.session, model.item_links, record_id, item_ids)
     return item_ids

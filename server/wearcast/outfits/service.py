@@ -54,7 +54,7 @@ async def create_outfit(closet: ClosetWriter, outfit_id: UUID, body: OutfitCreat
         "layout": restrict_layout(body.model_dump(mode="json")["layout"], item_ids),
     }
     await closet.insert_record(OutfitRecord, outfit_id, values)
-    await insert_item_links(closet.session, OutfitRecord, outfit_id, item_ids)
+    await insert_item_links(closet.session, OutfitRecord.item_links, outfit_id, item_ids)
 
 
 async def update_outfit(closet: ClosetWriter, outfit_id: UUID, body: OutfitUpdate) -> None:
@@ -76,7 +76,7 @@ async def update_outfit(closet: ClosetWriter, outfit_id: UUID, body: OutfitUpdat
             return
         links = OutfitRecord.item_links
         await closet.session.execute(delete(links).where(links.c.record_id == outfit_id))
-        await insert_item_links(closet.session, OutfitRecord, outfit_id, item_ids)
+        await insert_item_links(closet.session, links, outfit_id, item_ids)
     else:
         item_ids = await select_item_ids(closet.session, OutfitRecord, outfit_id)
 

@@ -11,7 +11,7 @@ from wearcast.errors import ApiError, ErrorCode
 from wearcast.items.enums import Category, Color, Season
 from wearcast.items.schemas import MAX_COLOR_COUNT, MAX_STYLE_TAG_COUNT
 from wearcast.media.images import decode_image, encode_jpeg
-from wearcast.model_client import create_model_client
+from wearcast.model_client import OVERLOAD_STATUS_CODES, create_model_client
 from wearcast.settings import VisionSettings
 from wearcast.vision.interfaces import Tagger
 from wearcast.vision.reply_parsing import parse_reply
@@ -101,7 +101,7 @@ class ChatCompletionsTagger:
             message = "The server at VISION_MODEL_URL did not respond"
             raise ApiError(ErrorCode.VISION_UNAVAILABLE, message) from error
         if not response.is_success:
-            is_overloaded = response.status_code in (429, 503)
+            is_overloaded = response.status_code in OVERLOAD_STATUS_CODES
             code = ErrorCode.VISION_UNAVAILABLE if is_overloaded else ErrorCode.VISION_FAILED
             message = f"The server at VISION_MODEL_URL returned status {response.status_code}"
             raise ApiError(code, message)
