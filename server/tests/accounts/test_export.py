@@ -47,6 +47,14 @@ async def test_photo_is_exported_unchanged(client, context, user, upload_image):
     assert files[f"photos/{path}"] == await context.media_storage.read_image(path)
 
 
+async def test_photo_of_other_user_is_not_exported(client, user, create_user, upload_image):
+    await upload_image(await create_user())
+
+    files = await download_export(client, user)
+
+    assert [name for name in files if name.startswith("photos/")] == []
+
+
 def test_archive_is_streamed_one_photo_at_a_time(tmp_path):
     files = [tmp_path / f"{index}.jpg" for index in range(5)]
     for file in files:

@@ -39,6 +39,21 @@ async def test_response_is_identical_for_existing_and_new_address(auth, account)
     assert [(response.status_code, response.text) for response in responses] == [(204, "")] * 2
 
 
+async def test_used_token_is_refused(auth):
+    link = await auth.receive_link()
+    await auth.verify_link(token=link.token)
+
+    assert (await auth.verify_link(token=link.token)).status_code == 400
+
+
+async def test_verification_keeps_links_of_other_addresses(auth):
+    other_link = await auth.receive_link("other@example.com")
+
+    await auth.sign_in_by_link()
+
+    assert (await auth.verify_link(token=other_link.token)).status_code == 200
+
+
 async def test_concurrent_verifications_use_token_once(auth):
     link = await auth.receive_link()
 

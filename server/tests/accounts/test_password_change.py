@@ -55,3 +55,9 @@ async def test_change_ends_only_other_sessions(client, auth, account):
 
     assert (await client.get("/profile", headers=account.headers)).status_code == 401
     assert (await client.get("/profile", headers=headers)).status_code == 200
+
+
+async def test_change_keeps_sessions_of_other_users(client, account, user):
+    await change_password(client, account.headers, current_password="correct horse")
+
+    assert (await client.get("/profile", headers=user.headers)).status_code == 200

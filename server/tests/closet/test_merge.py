@@ -37,6 +37,15 @@ async def test_later_edit_to_item_field_wins(closet, edits):
     assert (await closet.get_item(item_id))["name"] == "Later"
 
 
+async def test_edit_with_equal_timestamp_keeps_first_value(closet):
+    item_id = await closet.create_item()
+    await closet.update_item(item_id, LATER, name="First")
+
+    await closet.update_item(item_id, LATER, name="Second")
+
+    assert (await closet.get_item(item_id))["name"] == "First"
+
+
 async def test_earlier_edit_to_outfit_field_loses(closet, item_ids):
     outfit_id = await closet.create_outfit(item_ids)
     await closet.update_outfit(outfit_id, LATER, name="Later")
