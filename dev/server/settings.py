@@ -4,7 +4,7 @@ from pydantic import HttpUrl, SecretStr
 
 from dev.server.fake_fitting import FittingMode
 from dev.server.fake_tagger import TaggerMode
-from server.tests.databases import get_database_name
+from server.tooling.databases import get_database_name
 from wearcast.settings import EnvironmentSettings, Settings
 
 DEV_DIRECTORY = Path(__file__).parents[1]

@@ -11,7 +11,7 @@ from sqlalchemy import make_url
 
 from dev.server.seed import seed_database
 from dev.server.settings import DevSettings
-from server.tests.databases import connect_to_server, create_database, migrate_database
+from server.tooling.databases import connect_to_server, create_database, migrate_database
 from wearcast.adapters import Adapters
 from wearcast.app import create_app
 from wearcast.context import AppContext

@@ -12,7 +12,7 @@ from dev.server.control_routes import router as control_router
 from dev.server.settings import DevSettings
 from dev.server.stand_ins import StandIns
 from dev.server.startup import create_dev_app, require_postgresql, seed_demo_data, serve_app
-from server.tests.databases import drop_database, get_database_name
+from server.tooling.databases import drop_database, get_database_name
 
 DISPOSABLE_DATABASE_PREFIXES = ("wearcast_e2e", "wearcast_test")
 

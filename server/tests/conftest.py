@@ -9,7 +9,6 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import delete
 
 from tests.closet_client import ClosetClient
-from tests.databases import create_database, drop_database, migrate_database, replace_database_name
 from tests.images import build_jpeg
 from tests.stubs import (
     StubCutoutGenerator,
@@ -17,6 +16,12 @@ from tests.stubs import (
     StubMailer,
     StubTagger,
     StubWeatherProvider,
+)
+from tooling.databases import (
+    create_database,
+    drop_database,
+    migrate_database,
+    replace_database_name,
 )
 from wearcast.accounts.models import MagicLink, User
 from wearcast.accounts.sessions import start_session

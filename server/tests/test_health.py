@@ -3,8 +3,8 @@ from contextlib import contextmanager
 
 from psycopg import sql
 
-from tests.databases import connect_to_server, get_database_name
 from tests.full_disk import fail_file_writes
+from tooling.databases import connect_to_server, get_database_name
 
 
 @contextmanager

@@ -1,7 +1,7 @@
 from alembic import command
 
 from tests.conftest import create_temporary_database
-from tests.databases import create_alembic_config, migrate_database
+from tooling.databases import create_alembic_config, migrate_database
 
 
 def test_migrations_match_models(database_url):

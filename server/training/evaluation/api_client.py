@@ -12,8 +12,8 @@ from httpx import ASGITransport, AsyncClient
 from PIL import Image
 
 from tests.conftest import create_temporary_database
-from tests.databases import migrate_database
 from tests.stubs import StubMailer, StubWeatherProvider
+from tooling.databases import migrate_database
 from wearcast.accounts.models import User
 from wearcast.accounts.sessions import start_session
 from wearcast.adapters import Adapters

@@ -1,4 +1,4 @@
-"""Creating, migrating and dropping databases, for the tests and the development server."""
+"""Creating, migrating and dropping databases."""
 
 from pathlib import Path
 

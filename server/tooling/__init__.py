@@ -1,0 +1,1 @@
+"""Code that the tests, the development server, training and the benchmarks share."""
