@@ -37,7 +37,7 @@ class ColorNetwork(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.layers = nn.Sequential(
-            nn.Linear(25, 64), nn.SiLU(), nn.Linear(64, 64), nn.SiLU(), nn.Linear(64, len(COLORS))
+            nn.Linear(35, 64), nn.SiLU(), nn.Linear(64, 64), nn.SiLU(), nn.Linear(64, len(COLORS))
         )
 
     def forward(self, features: Tensor) -> Tensor:
@@ -46,7 +46,7 @@ class ColorNetwork(nn.Module):
         tint = opponents / (opponents.square().sum(dim=-1, keepdim=True) + 64).sqrt()
         inputs = torch.cat([(lightness - 50) / 20, opponents / 25, tint * 2], dim=-1)
         # Shrinking the background's inputs makes weight decay discourage memorising floors.
-        inputs = inputs * torch.tensor([1, 0.7, 0.7, 0.3, 0.3])[:, None]
+        inputs = inputs * torch.tensor([1, 0.5, 0.5, 0.5, 0.25, 0.25, 0.15])[:, None]
         probabilities: Tensor = self.layers(inputs.flatten(-2)).softmax(dim=-1)
         return probabilities
 
@@ -124,7 +124,7 @@ def train_color_network(photos: list[LabelledPhoto], seed: int) -> ColorNetwork:
     fabric_targets = torch.tensor(np.array([targets for _, targets in fabrics]))
 
     network = ColorNetwork()
-    optimizer = torch.optim.AdamW(network.parameters(), weight_decay=0.15)
+    optimizer = torch.optim.AdamW(network.parameters(), weight_decay=0.25)
     schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, 0.01, total_steps=STEP_COUNT)
     for _ in range(STEP_COUNT):
         batch = torch.randint(len(variants), (BATCH_SIZE,))
@@ -148,7 +148,7 @@ def main() -> None:
     photos = load_labelled_photos(arguments.dataset_directory, ["train", "validation"])
     torch.onnx.export(
         train_color_network(photos, seed=0),
-        (torch.zeros(1, 5, 3),),
+        (torch.zeros(1, 7, 3),),
         arguments.output_path,
         input_names=["features"],
         output_names=["probabilities"],

@@ -9,7 +9,15 @@ from wearcast.items.enums import Category
 from wearcast.vision.builtin.garment_types import GARMENT_TYPE_BY_LABEL, GarmentType
 from wearcast.vision.builtin.labels import LABELS
 from wearcast.vision.builtin.network import Network
-from wearcast.vision.builtin.segmentation import CROP_SIZE, Segmentation
+from wearcast.vision.builtin.segmentation import Segmentation
+
+# Tops outnumber outerwear six to one in the training data, so a doubtful jacket leans to top.
+OUTERWEAR_WEIGHT = 2
+OUTERWEAR_INDICES = [
+    LABELS.index(label)
+    for label, garment_type in GARMENT_TYPE_BY_LABEL.items()
+    if garment_type.category is Category.OUTERWEAR
+]
 
 
 @dataclass(frozen=True)
@@ -24,12 +32,10 @@ def predict_label_probabilities(network: Network, segmentation: Segmentation) ->
     first, second = segmentation.crop_predictions
     if first.quarter_turns == second.quarter_turns != 0:
         upright = segmentation.crop.rotate(-90 * first.quarter_turns, expand=True)
-        predictions += [
-            network.predict(upright, CROP_SIZE, is_mirrored=is_mirrored)
-            for is_mirrored in (False, True)
-        ]
-    probabilities = np.mean([prediction.label_probabilities for prediction in predictions], axis=0)
-    return dict(zip(LABELS, probabilities.tolist(), strict=True))
+        predictions += network.predict_mirrored_pair(upright)
+    weights = np.mean([prediction.label_probabilities for prediction in predictions], axis=0)
+    weights[OUTERWEAR_INDICES] *= OUTERWEAR_WEIGHT
+    return dict(zip(LABELS, (weights / weights.sum()).tolist(), strict=True))
 
 
 def classify_garment(network: Network, segmentation: Segmentation) -> Classification:

@@ -25,7 +25,8 @@ def convert_to_lab(rgb: FloatArray) -> FloatArray:
 
 def sample_pixels(image: Image.Image, weights: FloatArray) -> FloatArray:
     """Return SAMPLE_COUNT evenly spread pixels from where `weights` is highest."""
-    pixels = np.asarray(image.resize(weights.shape[::-1], Image.Resampling.BOX), np.float32)
+    # Averaging would blend a fine black and white pattern into grey.
+    pixels = np.asarray(image.resize(weights.shape[::-1], Image.Resampling.NEAREST), np.float32)
     selected = pixels[weights >= weights.max() * 0.9]
     samples: FloatArray = selected[np.linspace(0, len(selected) - 1, SAMPLE_COUNT).astype(int)]
     return samples
@@ -39,13 +40,13 @@ def sample_garment_and_background(segmentation: Segmentation) -> tuple[FloatArra
 
 
 def summarize_pixels(lab: FloatArray) -> FloatArray:
-    """Return the median colour and the mean colour of the brightest tenth."""
-    highlights = lab[np.argsort(lab[:, 0])[-len(lab) // 10 :]]
-    return np.stack([np.median(lab, axis=0), highlights.mean(axis=0)])
+    """Return the median colour and the mean colours of the brightest and darkest tenths."""
+    ordered, tenth = lab[np.argsort(lab[:, 0])], len(lab) // 10
+    return np.stack([np.median(lab, axis=0), ordered[-tenth:].mean(0), ordered[:tenth].mean(0)])
 
 
 def build_color_features(garment_rgb: FloatArray, background_rgb: FloatArray) -> FloatArray:
-    """Return five CIELAB colours per garment pixel: its own, then four that describe the photo.
+    """Return seven CIELAB colours per garment pixel: its own, then six that describe the photo.
 
     The context tells a shadow from a dark fabric, and a lamp's cast from a dye.
     """
@@ -53,4 +54,4 @@ def build_color_features(garment_rgb: FloatArray, background_rgb: FloatArray) ->
     context = np.vstack(
         [summarize_pixels(garment), summarize_pixels(convert_to_lab(background_rgb))]
     )
-    return np.hstack([garment[:, None], np.broadcast_to(context, (len(garment), 4, 3))])
+    return np.hstack([garment[:, None], np.broadcast_to(context, (len(garment), *context.shape))])

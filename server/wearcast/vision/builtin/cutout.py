@@ -10,7 +10,7 @@ from wearcast.vision.builtin.segmentation import Segmentation, find_bounding_box
 MAX_LONG_EDGE = 1024
 PADDING_SHARE = 0.03
 # Above the outline's level of 128, so that pixels mixed with the background form no halo.
-EDGE_LEVEL = 158
+EDGE_LEVEL = 170
 # How many mask levels one pixel spans across a typical outline.
 LEVELS_PER_MASK_PIXEL = 60
 EDGE_WIDTH = 1.5

@@ -10,7 +10,11 @@ from wearcast.vision.builtin.color_features import sample_garment_and_background
 from wearcast.vision.builtin.colors import ColorNamer
 from wearcast.vision.builtin.cutout import render_cutout
 from wearcast.vision.builtin.network import Network
-from wearcast.vision.builtin.segmentation import is_mask_confident, segment_garment
+from wearcast.vision.builtin.segmentation import (
+    add_distant_views,
+    is_mask_confident,
+    segment_garment,
+)
 from wearcast.vision.schemas import TagSuggestion
 
 MIN_CATEGORY_PROBABILITY = 0.6
@@ -62,4 +66,5 @@ class GarmentModel:
         segmentation = segment_garment(self._network, image)
         if segmentation is None:
             return None
-        return GarmentCutout(render_cutout(image, segmentation), is_mask_confident(segmentation))
+        cutout = render_cutout(image, add_distant_views(self._network, segmentation))
+        return GarmentCutout(cutout, is_mask_confident(segmentation))

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from pathlib import Path
+from typing import Any
 
 import numpy as np
 import onnxruntime
@@ -9,9 +10,10 @@ from numpy.typing import NDArray
 from PIL import Image
 
 WEIGHTS_PATH = Path(__file__).with_name("garment-network.onnx")
+INPUT_SIZE = 128
 PADDING_VALUE = 128
 
-FloatArray = NDArray[np.float32]
+FloatArray = NDArray[np.floating[Any]]
 BoolArray = NDArray[np.bool_]
 
 
@@ -41,13 +43,20 @@ class Network:
     def __init__(self, weights_path: Path = WEIGHTS_PATH) -> None:
         self._session = create_session(weights_path)
 
-    def predict(self, image: Image.Image, size: int, *, is_mirrored: bool = False) -> Prediction:
-        """Letterbox `image` to `size` pixels, a multiple of 32, and run the network."""
-        width, height = scale_to_long_edge(image.size, size)
-        left, top = (size - width) // 2, (size - height) // 2
+    def predict_mirrored_pair(
+        self, image: Image.Image, long_edge: int = INPUT_SIZE
+    ) -> list[Prediction]:
+        return [self.predict(image, long_edge, is_mirrored=flag) for flag in (False, True)]
+
+    def predict(
+        self, image: Image.Image, long_edge: int = INPUT_SIZE, *, is_mirrored: bool = False
+    ) -> Prediction:
+        """Scale `image` to `long_edge`, letterbox it to INPUT_SIZE and run the network."""
+        width, height = scale_to_long_edge(image.size, long_edge)
+        left, top = (INPUT_SIZE - width) // 2, (INPUT_SIZE - height) // 2
         content = np.s_[top : top + height, left : left + width]
         column_step = -1 if is_mirrored else 1
-        view = np.full((size, size, 3), PADDING_VALUE, np.float32)
+        view = np.full((INPUT_SIZE, INPUT_SIZE, 3), PADDING_VALUE, np.float32)
         resized = image.resize((width, height), Image.Resampling.HAMMING)
         view[content] = np.asarray(resized)[:, ::column_step]
         mask_logits, label_logits, orientation_logits = (

@@ -1,6 +1,6 @@
 """Finds the garment in the whole photo, then segments a close crop around it."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 from PIL import Image, ImageStat
@@ -9,8 +9,6 @@ from wearcast.vision.builtin.components import select_holes, select_large_compon
 from wearcast.vision.builtin.labels import EMPTY_LABEL, LABELS
 from wearcast.vision.builtin.network import BoolArray, FloatArray, Network, Prediction
 
-OVERVIEW_SIZE = 128
-CROP_SIZE = 128
 WORKING_LONG_EDGE = 384
 CROP_MARGIN = 0.08
 # Below this standard deviation the photo is blank, as from a covered lens.
@@ -20,7 +18,8 @@ MAX_EMPTY_PROBABILITY = 0.5
 # A pair's second shoe is kept; specks and neighbouring clutter are not.
 MIN_COMPONENT_SHARE = 0.25
 MAX_FILLED_HOLE_SHARE = 0.004
-MAX_MASK_DOUBT = 0.04
+MAX_MASK_DOUBT = 0.06
+DISTANT_VIEW_LONG_EDGE = 108
 
 Box = tuple[int, int, int, int]
 
@@ -74,15 +73,13 @@ def segment_garment(network: Network, image: Image.Image) -> Segmentation | None
     overview = reduce_image(image, (0, 0, *image.size))
     if max(ImageStat.Stat(overview).stddev) < MIN_PIXEL_DEVIATION:
         return None
-    overview_prediction = network.predict(overview, OVERVIEW_SIZE)
+    overview_prediction = network.predict(overview)
     is_garment = select_large_components(overview_prediction.mask > 0.3, MIN_COMPONENT_SHARE)
     if is_garment.mean() < MIN_GARMENT_AREA_SHARE:
         return None
     box = find_crop_box(is_garment, image.size)
     crop = reduce_image(image, box)
-    crop_predictions = [
-        network.predict(crop, CROP_SIZE, is_mirrored=is_mirrored) for is_mirrored in (False, True)
-    ]
+    crop_predictions = network.predict_mirrored_pair(crop)
     empty_probability = np.mean(
         [
             prediction.label_probabilities[LABELS.index(EMPTY_LABEL)]
@@ -93,6 +90,17 @@ def segment_garment(network: Network, image: Image.Image) -> Segmentation | None
     if empty_probability > MAX_EMPTY_PROBABILITY or (mask > 0.5).mean() < MIN_GARMENT_AREA_SHARE:
         return None
     return Segmentation(overview, overview_prediction, box, crop, crop_predictions, mask)
+
+
+def add_distant_views(network: Network, segmentation: Segmentation) -> Segmentation:
+    """Average the mask with views at a second scale, which removes errors that only one makes."""
+    size = segmentation.mask.shape[::-1]
+    masks = [prediction.mask for prediction in segmentation.crop_predictions]
+    for prediction in network.predict_mirrored_pair(segmentation.crop, DISTANT_VIEW_LONG_EDGE):
+        masks.append(
+            np.asarray(Image.fromarray(prediction.mask).resize(size, Image.Resampling.BILINEAR))
+        )
+    return replace(segmentation, mask=clean_mask(np.mean(masks, axis=0)))
 
 
 def measure_mask_doubt(segmentation: Segmentation) -> float:
