@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit';
+
 import type { Category, Color, Item, ItemStatus, Season } from '../api/generated';
 import { CATEGORY_LABELS, COLORS } from './options';
 import { compareStrings, foldText } from './text';
@@ -25,6 +27,9 @@ export const CLOSET_SORT_OPTIONS: { value: ClosetSort; label: string }[] = [
 ];
 
 const COLOR_WORDS = new Set<string>([...COLORS, 'gray']);
+const CATEGORY_WORDS = mapValues(CATEGORY_LABELS, ({ singular, plural }) =>
+  `${singular} ${plural}`.toLowerCase(),
+);
 
 // Items are immutable, so an edit makes a new key and the old entry is garbage-collected.
 const searchTextCache = new WeakMap<Item, string>();
@@ -32,9 +37,8 @@ const searchTextCache = new WeakMap<Item, string>();
 function getSearchText(item: Item): string {
   let text = searchTextCache.get(item);
   if (text === undefined) {
-    const { singular, plural } = CATEGORY_LABELS[item.category];
     const typedText = foldText(`${item.name} ${item.brand ?? ''} ${item.style_tags.join(' ')}`);
-    text = ` ${typedText} ${item.colors.join(' ')} ${singular} ${plural}`.toLowerCase();
+    text = ` ${typedText} ${item.colors.join(' ')} ${CATEGORY_WORDS[item.category]}`;
     if (text.includes(' grey') || text.includes(' gray')) text += ' grey gray';
     searchTextCache.set(item, text);
   }
