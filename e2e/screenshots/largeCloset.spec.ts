@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import dayjs from 'dayjs';
 import { range } from 'es-toolkit';
 
 import { getDemoAccount } from '../support/api';
@@ -20,6 +21,7 @@ test('2,000 items with long names', async ({ page }) => {
     ...closet.items[index % closet.items.length]!,
     ...(index >= closet.items.length && { id: randomUUID() }),
     name: LONG_NAME,
+    created_at: dayjs().subtract(index, 'hour').toISOString(),
     price: 12_345.67,
   }));
   const outfits = closet.outfits.map((outfit) => ({ ...outfit, name: LONG_NAME }));
@@ -30,6 +32,7 @@ test('2,000 items with long names', async ({ page }) => {
   await getOutfitPages(page).first().getByRole('button').first().click();
   await captureScreen(page, 'large-closet-swap');
   await pressButton(page, 'Close');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
   await page.getByText('Remember this?').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'large-closet-today');

@@ -1,20 +1,22 @@
-import { readFile } from 'node:fs/promises';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 
 import type { Page } from '@playwright/test';
-import { Resvg } from '@resvg/resvg-js';
 import { memoize } from 'es-toolkit';
 import sharp from 'sharp';
 
 export type Photo = { name: string; mimeType: string; buffer: Buffer };
 
-// sharp's own SVG renderer drops some of the drawings' clipped paths.
+// The demo seed's renderer. sharp's own drops some of the drawings' paths.
+const RENDER_SCRIPT = `import sys, resvg_py
+sys.stdout.buffer.write(resvg_py.svg_to_bytes(svg_path=sys.argv[1], width=480, height=640, skip_system_fonts=True))`;
+
 const rasterizeDrawing = memoize(async (drawing: string): Promise<Buffer> => {
-  const svg = await readFile(`dev/demo/${drawing}.svg`);
-  const renderer = new Resvg(svg, {
-    fitTo: { mode: 'width', value: 480 },
-    font: { loadSystemFonts: false },
+  const commandArguments = ['-c', RENDER_SCRIPT, `dev/demo/${drawing}.svg`];
+  const { stdout } = await promisify(execFile)('server/.venv/bin/python', commandArguments, {
+    encoding: 'buffer',
   });
-  return renderer.render().asPng();
+  return stdout;
 });
 
 /** Renders a demo drawing, such as `garments/blue-oxford-shirt`, as a JPEG on a plain floor. */
