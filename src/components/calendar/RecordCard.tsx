@@ -6,7 +6,7 @@ import type { PlannedOutfit, WearLog } from '../../api/generated';
 import { getItemName } from '../../domain/itemText';
 import { useItemList } from '../../hooks/useItemList';
 import { useOutfit } from '../../stores/closetHooks';
-import { radii, spacing } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/metrics';
 import { createStyles } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -51,11 +51,11 @@ export function RecordCard({
           )}
         </View>
         <View style={styles.details}>
-          <AppText variant="labelBold" color="accentText">
+          <AppText variant="labelBold" color="accentText" style={styles.status}>
             {status}
           </AppText>
           {outfit?.name ? <AppText variant="bodyBold">{outfit.name}</AppText> : null}
-          <AppText variant="small" color="secondaryText">
+          <AppText variant="small" color="secondaryText" numberOfLines={4}>
             {items.map(getItemName).join(', ')}
           </AppText>
         </View>
@@ -64,6 +64,7 @@ export function RecordCard({
           color="secondaryText"
           accessibilityLabel={deleteLabel}
           onPress={onDelete}
+          style={styles.deleteButton}
         />
       </View>
       {children}
@@ -80,5 +81,7 @@ const useStyles = createStyles((colors) => ({
   },
   row: { flexDirection: 'row' },
   collage: { width: '30%', maxWidth: 140 },
-  details: { flex: 1, justifyContent: 'center', gap: 2, paddingLeft: spacing.md },
+  details: { flex: 1, gap: 2, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  status: { marginTop: spacing.md, marginBottom: spacing.xs, marginRight: MIN_TOUCH_SIZE },
+  deleteButton: { position: 'absolute', top: 0, right: 0 },
 }));
