@@ -28,4 +28,7 @@ test('an empty month', async ({ page, account }) => {
   await openApp(page, account, '/calendar');
   await expect(page.getByRole('button', { name: 'From closet' })).toBeVisible();
   await captureScreen(page, 'calendar-empty');
+
+  await pressButton(page, 'From closet');
+  await captureScreen(page, 'item-picker-empty');
 });

@@ -98,6 +98,9 @@ test('posting without an outfit', async ({ page, account }) => {
   await openApp(page, account, '/feed');
   await pressButton(page, 'New post');
   await captureScreen(page, 'post-outfit-picker-empty');
+
+  await pressButton(page, 'Create an outfit');
+  await expect(page.getByText('Add some clothes first')).toBeVisible();
 });
 
 test('moderation states', async ({ page }) => {

@@ -55,8 +55,8 @@ export async function joinImages(
 
 /** Saves the current screen in both themes and phone sizes, side by side, as `<name>.png`. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  // When the viewport shrinks, Chromium scrolls clipped containers to the focused element.
-  await page.evaluate(() => (document.activeElement as HTMLElement | null)?.blur());
+  // When the viewport shrinks, scroll anchoring would shift a sheet inside its clipped container.
+  await page.addStyleTag({ content: '* { overflow-anchor: none }' });
   const images = [];
   for (const variant of VARIANTS) {
     images.unshift(await captureVariant(page, variant));

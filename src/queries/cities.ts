@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type City, searchCities } from '../api/generated';
 
@@ -8,6 +8,7 @@ export function useCitySearch(query: string): UseQueryResult<City[]> {
     queryFn: async ({ signal }) => (await searchCities({ query: { q: query }, signal })).data,
     enabled: query !== '',
     staleTime: Infinity,
-    placeholderData: keepPreviousData,
+    // The last results stay while the user types, but "no results" must not.
+    placeholderData: (cities) => (cities?.length ? cities : undefined),
   });
 }

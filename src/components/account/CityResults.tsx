@@ -39,7 +39,7 @@ export function CityResults({ query, onSelect }: Props): ReactElement {
   if (cities.length === 0) {
     return (
       <EmptyState
-        illustration="search"
+        illustration="location"
         title="No city found"
         message="Check the spelling, or try the nearest large town."
       />

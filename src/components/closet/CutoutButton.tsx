@@ -12,8 +12,12 @@ type Props = {
 };
 
 const ACTIONS = {
-  original: { label: 'Use original photo', icon: 'image-outline' },
-  cutout: { label: 'Use cutout', icon: 'content-cut' },
+  original: {
+    label: 'Use original',
+    accessibilityLabel: 'Use original photo',
+    icon: 'image-outline',
+  },
+  cutout: { label: 'Use cutout', accessibilityLabel: 'Use cutout', icon: 'content-cut' },
 } as const;
 
 /** Switches between a photo and its cutout. Renders nothing if there is no cutout. */
@@ -21,17 +25,16 @@ export function CutoutButton({ photo, isCompact, onChange }: Props): ReactElemen
   if (!photo?.cutout_path) {
     return null;
   }
-  const { label, icon } = photo.use_cutout ? ACTIONS.original : ACTIONS.cutout;
+  const { label, ...action } = photo.use_cutout ? ACTIONS.original : ACTIONS.cutout;
   const onPress = (): void => onChange(!photo.use_cutout);
   return isCompact ? (
     <IconButton
-      icon={icon}
-      accessibilityLabel={label}
+      {...action}
       fill="background"
       onPress={onPress}
       style={{ position: 'absolute', right: 0, bottom: 0 }}
     />
   ) : (
-    <PhotoButton label={label} icon={icon} onPress={onPress} />
+    <PhotoButton {...action} label={label} onPress={onPress} />
   );
 }

@@ -38,7 +38,11 @@ export function ItemPickerGrid(props: ItemPickerGridProps): ReactElement {
 
   const emptyState =
     query === '' && category === null ? (
-      <EmptyState illustration="closet" title="Nothing to choose yet" />
+      <EmptyState
+        illustration="closet"
+        title="Nothing to choose yet"
+        message="Add your clothes in the Closet tab first."
+      />
     ) : (
       <EmptyState
         illustration="search"

@@ -7,13 +7,13 @@ import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-type Props = { label: string; icon: IconName; onPress: () => void };
+type Props = { label: string; accessibilityLabel: string; icon: IconName; onPress: () => void };
 
 /** A small labelled button in the bottom right corner of a PhotoFrame. */
-export function PhotoButton({ label, icon, onPress }: Props): ReactElement {
+export function PhotoButton({ label, icon, ...props }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable accessibilityLabel={label} onPress={onPress} style={styles.touchTarget}>
+    <Touchable {...props} style={styles.touchTarget}>
       <View style={styles.pill}>
         <Icon name={icon} size={16} />
         <AppText variant="caption" maxFontSizeMultiplier={1.3}>

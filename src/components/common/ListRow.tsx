@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Outfit } from '../../api/generated';
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { EmptyState } from '../common/EmptyState';
 import { Grid } from '../common/Grid';
 import { Sheet } from '../common/Sheet';
@@ -17,16 +19,28 @@ type Props = {
 };
 
 /** Picks one saved outfit, and closes. */
-export function OutfitPickerSheet({ onSelect, ...sheetProps }: Props): ReactElement {
+export function OutfitPickerSheet({ onSelect, onClosed, ...sheetProps }: Props): ReactElement {
   const filter = useOutfitFilter();
+  const navigation = useNavigation();
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   function selectAndClose(outfit: Outfit): void {
     onSelect(outfit);
     sheetProps.onClose();
   }
 
+  function openBuilder(): void {
+    deferAction(() => navigation.navigate('OutfitBuilder'));
+    sheetProps.onClose();
+  }
+
+  function handleClosed(): void {
+    runDeferredAction();
+    onClosed?.();
+  }
+
   return (
-    <Sheet isFullHeight {...sheetProps}>
+    <Sheet isFullHeight {...sheetProps} onClosed={handleClosed}>
       <OccasionChips filter={filter} />
       <Grid
         layout="card"
@@ -36,7 +50,8 @@ export function OutfitPickerSheet({ onSelect, ...sheetProps }: Props): ReactElem
           <EmptyState
             illustration="outfits"
             title="No outfits yet"
-            message="Outfits that you save in the Outfits tab appear here."
+            message="Put one together, or save a suggestion on Today."
+            action={{ label: 'Create an outfit', icon: 'plus', onPress: openBuilder }}
           />
         }
         renderEntry={(outfit) => <OutfitCard outfit={outfit} onPress={selectAndClose} />}

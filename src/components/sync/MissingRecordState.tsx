@@ -20,6 +20,8 @@ export function MissingRecordState({ noun }: Props): ReactElement {
         <>
           <Skeleton style={styles.photo} />
           <Skeleton style={styles.name} />
+          <Skeleton style={styles.figures} />
+          <Skeleton style={styles.actions} />
         </>
       )}
       {initialSync === 'failed' && <SyncErrorState title={`We couldn’t load this ${noun}`} />}
@@ -37,4 +39,6 @@ export function MissingRecordState({ noun }: Props): ReactElement {
 const styles = StyleSheet.create({
   photo: { aspectRatio: 1 },
   name: { width: '60%', height: 32 },
+  figures: { height: 66 },
+  actions: { height: 44 },
 });

@@ -58,7 +58,7 @@ export function WeatherCard({ report }: Props): ReactElement {
           </View>
         </View>
         <View style={!isCompact && styles.icon}>
-          <WeatherIcon code={weather.code} isDay={weather.is_day} size={28} />
+          <WeatherIcon code={weather.code} isDay={weather.is_day} size={isCompact ? 24 : 28} />
         </View>
       </View>
       {!isCompact && <HourlyStrip hours={weather.hourly_forecast} />}
@@ -78,5 +78,5 @@ const useStyles = createStyles((colors) => ({
   current: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   icon: { padding: spacing.sm, borderRadius: radii.circle, backgroundColor: colors.accentTint },
   details: { flex: 1, gap: 2 },
-  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 }));
