@@ -1,9 +1,18 @@
-import { callApi } from '../support/api';
+import type { Page } from '@playwright/test';
+
+import { type Account, callApi } from '../support/api';
 import { createItem } from '../support/closetApi';
 import { answerDialog, fillField, pressButton } from '../support/controls';
 import { expect, openApp, test } from '../support/fixtures';
 import { setOffline } from '../support/network';
 import { choosePhotos, renderPhoto } from '../support/photos';
+
+function listStoredKeys(page: Page, account: Account): Promise<string[]> {
+  return page.evaluate(
+    (id) => Object.keys(localStorage).filter((key) => key.includes(id)),
+    account.profile.id,
+  );
+}
 
 test('a chosen currency is saved to the profile', async ({ page, account }) => {
   await openApp(page, account, '/settings');
@@ -66,18 +75,25 @@ test('the export shares a ZIP file', async ({ page, account }) => {
 test('signing out removes the user’s records from the device', async ({ page, account }) => {
   await createItem(account);
   await openApp(page, account, '/settings');
-  const listUserKeys = () =>
-    page.evaluate(
-      (id) => Object.keys(localStorage).filter((key) => key.includes(id)),
-      account.profile.id,
-    );
-  await expect.poll(listUserKeys).not.toEqual([]);
+  await expect.poll(() => listStoredKeys(page, account)).not.toEqual([]);
 
   void answerDialog(page, 'accept');
   await pressButton(page, /^Sign out/);
 
   await expect(page.getByRole('button', { name: 'Email me a link' })).toBeVisible();
-  await expect.poll(listUserKeys).toEqual([]);
+  await expect.poll(() => listStoredKeys(page, account)).toEqual([]);
+});
+
+test('an account deleted elsewhere is removed from this device', async ({ page, account }) => {
+  await createItem(account);
+  await openApp(page, account, '/closet');
+  await expect(page.getByRole('button', { name: 'Blue shirt' })).toBeVisible();
+
+  await callApi('DELETE', '/profile', { account });
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: 'Email me a link' })).toBeVisible();
+  await expect.poll(() => listStoredKeys(page, account)).toEqual([]);
 });
 
 test('deleting the account ends its session', async ({ page, account }) => {

@@ -11,6 +11,7 @@ class ErrorCode(StrEnum):
     BAD_REQUEST = auto()
     INVALID_MAGIC_LINK = auto()
     UNAUTHENTICATED = auto()
+    ACCOUNT_DELETED = auto()
     INVALID_CREDENTIALS = auto()
     FORBIDDEN = auto()
     CURRENT_PASSWORD_REQUIRED = auto()
@@ -45,6 +46,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.BAD_REQUEST: 400,
     ErrorCode.INVALID_MAGIC_LINK: 400,
     ErrorCode.UNAUTHENTICATED: 401,
+    ErrorCode.ACCOUNT_DELETED: 401,
     ErrorCode.INVALID_CREDENTIALS: 401,
     ErrorCode.FORBIDDEN: 403,
     ErrorCode.CURRENT_PASSWORD_REQUIRED: 403,

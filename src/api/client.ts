@@ -1,3 +1,5 @@
+import { getErrorCode } from './errors';
+import type { ErrorCode } from './generated';
 import { client } from './generated/client.gen';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -5,7 +7,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 type SessionHandlers = {
   getToken: () => string | null;
   onTokenRenewed: (token: string) => void;
-  onTokenRejected: () => void;
+  onTokenRejected: (code: ErrorCode | undefined) => void;
 };
 
 /** Points the generated client at `apiUrl`. Returns the function that detaches `handlers`. */
@@ -34,7 +36,7 @@ export function configureApiClient(apiUrl: string, handlers: SessionHandlers): (
     },
     (error) => {
       if (error.response?.status === 401 && isCurrentToken(error.config.headers.Authorization)) {
-        handlers.onTokenRejected();
+        handlers.onTokenRejected(getErrorCode(error));
       }
       throw error;
     },

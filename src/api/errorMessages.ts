@@ -7,6 +7,7 @@ const SERVER_DOWN_MESSAGE = 'Wearcast is unavailable right now. Try again in a m
 const TAGGING_MESSAGE = 'Automatic tagging is unavailable right now.';
 
 const MESSAGES: Record<ErrorCode, string> = {
+  account_deleted: 'This account has been deleted.',
   bad_request: UNEXPECTED_MESSAGE,
   body_photo_required: 'Add a photo of yourself first.',
   conflict: 'That changed a moment ago. Please try again.',

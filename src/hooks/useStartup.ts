@@ -2,12 +2,31 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { configureApiClient } from '../api/client';
+import type { ErrorCode } from '../api/generated';
 import { iconFontSource } from '../components/common/Icon';
 import { connectQueryClient } from '../queries/queryClient';
 import type { Services } from '../services/types';
 import { persistSessionChanges, restoreSession } from '../stores/sessionPersistence';
-import { expireSession, getSessionToken, renewSessionToken } from '../stores/sessionStore';
+import {
+  endSession,
+  expireSession,
+  getSessionToken,
+  renewSessionToken,
+  useSessionStore,
+} from '../stores/sessionStore';
+import { clearUserData } from '../stores/userData';
 import { fontSources } from '../styles/typography';
+
+/** An expired session keeps the device's data for the next sign-in; a deleted account does not. */
+function handleRejectedToken(code: ErrorCode | undefined, services: Services): void {
+  const { session } = useSessionStore.getState();
+  if (session && code === 'account_deleted') {
+    endSession();
+    void clearUserData(session.profile.id, services);
+  } else {
+    expireSession();
+  }
+}
 
 /** Connects the API client and restores local state. Returns true when done; awaits no request. */
 export function useStartup(services: Services, apiUrl: string): boolean {
@@ -19,9 +38,9 @@ export function useStartup(services: Services, apiUrl: string): boolean {
       configureApiClient(apiUrl, {
         getToken: getSessionToken,
         onTokenRenewed: renewSessionToken,
-        onTokenRejected: expireSession,
+        onTokenRejected: (code) => handleRejectedToken(code, services),
       }),
-    [apiUrl],
+    [apiUrl, services],
   );
 
   useEffect(() => connectQueryClient(services.network), [services]);

@@ -63,6 +63,14 @@ async def test_deletion_ends_all_sessions(client, auth, account):
     assert (await client.get("/profile", headers=account.headers)).status_code == 401
 
 
+async def test_other_device_learns_that_account_is_deleted(client, auth, account):
+    await client.delete("/profile", headers=await auth.sign_in_by_link())
+
+    response = await client.get("/sync", headers=account.headers)
+
+    assert response.json()["code"] == "account_deleted"
+
+
 async def test_link_mailed_before_deletion_is_invalid(client, auth, account):
     link = await auth.receive_link()
 

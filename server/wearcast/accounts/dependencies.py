@@ -24,7 +24,7 @@ async def get_current_session(
     authentication = await authenticate_token(session, context.settings, credentials.credentials)
     user_session = authentication.user_session
     if authentication.is_renewal_due:
-        token = await renew_session(session, context.settings, user_session.id)
+        token = await renew_session(session, context.settings, user_session)
         # Committed separately: the renewal must survive a failing route, and its row lock must
         # not be held while the route takes other locks.
         await session.commit()

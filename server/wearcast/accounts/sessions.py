@@ -27,8 +27,15 @@ SELECT_ACTIVE_SESSION = (
 
 
 class UnauthenticatedError(ApiError):
-    def __init__(self, message: str) -> None:
-        super().__init__(ErrorCode.UNAUTHENTICATED, message, headers={"WWW-Authenticate": "Bearer"})
+    def __init__(self, message: str, code: ErrorCode = ErrorCode.UNAUTHENTICATED) -> None:
+        super().__init__(code, message, headers={"WWW-Authenticate": "Bearer"})
+
+
+class AccountDeletedError(UnauthenticatedError):
+    """Tells the user's other devices to delete their copy of the closet."""
+
+    def __init__(self) -> None:
+        super().__init__("The account has been deleted", ErrorCode.ACCOUNT_DELETED)
 
 
 @dataclass(frozen=True)
@@ -41,8 +48,8 @@ def create_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.from_secret(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def encode_token(settings: Settings, session_id: UUID, expires_at: datetime) -> str:
-    claims = {"sid": str(session_id), "exp": expires_at}
+def encode_token(settings: Settings, user_session: UserSession, expires_at: datetime) -> str:
+    claims = {"sid": str(user_session.id), "sub": str(user_session.user_id), "exp": expires_at}
     return jwt.encode(claims, create_signing_key(settings))
 
 
@@ -58,7 +65,7 @@ async def start_session(
     )
     session.add(user_session)
     await session.flush()
-    return encode_token(settings, user_session.id, user_session.expires_at)
+    return encode_token(settings, user_session, user_session.expires_at)
 
 
 async def authenticate_token(
@@ -74,18 +81,22 @@ async def authenticate_token(
         SELECT_ACTIVE_SESSION, {"session_id": UUID(claims["sid"]), "now": now}
     )
     if user_session is None:
+        if await session.get(User, UUID(claims["sub"])) is None:
+            raise AccountDeletedError
         raise UnauthenticatedError("The session has ended")
     renewal_threshold = now + SESSION_LIFETIME - RENEWAL_INTERVAL
     return Authentication(user_session, claims["exp"] < renewal_threshold.timestamp())
 
 
-async def renew_session(session: AsyncSession, settings: Settings, session_id: UUID) -> str:
+async def renew_session(
+    session: AsyncSession, settings: Settings, user_session: UserSession
+) -> str:
     """Extend the session to a full lifetime and return its new token."""
     expires_at = get_current_time() + SESSION_LIFETIME
     await session.execute(
-        update(UserSession).where(UserSession.id == session_id).values(expires_at=expires_at)
+        update(UserSession).where(UserSession.id == user_session.id).values(expires_at=expires_at)
     )
-    return encode_token(settings, session_id, expires_at)
+    return encode_token(settings, user_session, expires_at)
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
@@ -97,5 +108,5 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
     if user is None:
-        raise UnauthenticatedError("The account has been deleted")
+        raise AccountDeletedError
     return user
