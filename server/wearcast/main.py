@@ -1,5 +1,7 @@
 """The production entry point: `uvicorn wearcast.main:app`."""
 
+import gc
+
 from wearcast.accounts.smtp import SmtpMailer
 from wearcast.adapters import Adapters
 from wearcast.app import create_app
@@ -26,3 +28,7 @@ app = create_app(
         fitting_generator=create_fitting_generator(settings),
     ),
 )
+
+# Exclude the objects created so far from garbage collection. Scanning them stops the event loop
+# for about 70 ms, and a large sync triggers a scan on every second request.
+gc.freeze()
