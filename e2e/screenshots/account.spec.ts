@@ -63,6 +63,7 @@ test('settings', async ({ page }) => {
   await openApp(page, await getDemoAccount(), '/settings');
   await expect(page.getByText('Currency')).toBeVisible();
   await captureScreen(page, 'settings');
+  await captureScreen(page, 'settings-scrolled', page.getByText('Privacy and data'));
 
   await pressButton(page, /^Currency/);
   await captureScreen(page, 'settings-currency');

@@ -34,8 +34,7 @@ test('2,000 items with long names', async ({ page }) => {
   await pressButton(page, 'Close');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
-  await page.getByText('Remember this?').evaluate((heading) => heading.scrollIntoView());
-  await captureScreen(page, 'large-closet-today');
+  await captureScreen(page, 'large-closet-today', page.getByText('The week ahead'));
 
   await openTab(page, 'Outfits');
   await captureScreen(page, 'large-closet-outfits');
@@ -51,6 +50,5 @@ test('2,000 items with long names', async ({ page }) => {
   await captureScreen(page, 'large-closet');
   await pressButton(page, 'Stats');
   await captureScreen(page, 'large-closet-stats');
-  await page.getByText('Best cost per wear').evaluate((heading) => heading.scrollIntoView());
-  await captureScreen(page, 'large-closet-cost-per-wear');
+  await captureScreen(page, 'large-closet-cost-per-wear', page.getByText('Best cost per wear'));
 });

@@ -50,12 +50,12 @@ test('outfit states', async ({ page, account }) => {
   await openApp(page, account, '/outfits');
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
   await captureScreen(page, 'outfits-loading');
-  await page.unrouteAll();
   await setOffline(page, true);
   await page.reload();
   await page.getByText('We couldn’t load your outfits').waitFor();
   await captureScreen(page, 'outfits-offline');
 
+  await page.unroute(`${API_URL}/sync*`);
   await setOffline(page, false);
   await page.getByText('No outfits yet').waitFor();
   await captureScreen(page, 'outfits-empty');

@@ -1,16 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { getDemoAccount } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { createItem } from '../support/closetApi';
-import { pressButton } from '../support/controls';
+import { getControl, pressButton } from '../support/controls';
 import { openApp, test } from '../support/fixtures';
-
-async function scrollToSection(page: Page, name: string): Promise<void> {
-  await page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
-}
 
 test('stats of the demo closet', async ({ page }) => {
   await openApp(page, await getDemoAccount(), '/stats');
@@ -19,13 +11,18 @@ test('stats of the demo closet', async ({ page }) => {
 
   for (const period of [90, 365]) {
     await page.getByRole('radio', { name: `${period} days` }).click();
-    await scrollToSection(page, 'Wear frequency');
-    await captureScreen(page, `stats-${period}-days`);
+    await captureScreen(
+      page,
+      `stats-${period}-days`,
+      getControl(page, 'heading', 'Wear frequency'),
+    );
   }
-  await scrollToSection(page, 'Categories');
-  await captureScreen(page, 'stats-categories');
-  await scrollToSection(page, 'Best cost per wear');
-  await captureScreen(page, 'stats-cost-per-wear');
+  await captureScreen(page, 'stats-categories', getControl(page, 'heading', 'Categories'));
+  await captureScreen(
+    page,
+    'stats-cost-per-wear',
+    getControl(page, 'heading', 'Best cost per wear'),
+  );
   await pressButton(page, 'Review');
   await captureScreen(page, 'stats-unworn');
 });

@@ -21,15 +21,12 @@ test('suggestions', async ({ page }) => {
   await pressButton(page, 'Close');
   await expect(page.getByRole('dialog')).toBeHidden();
 
-  await page.mouse.move(195, 300);
-  await page.mouse.wheel(0, 2000);
-  await captureScreen(page, 'today-week');
+  await captureScreen(page, 'today-week', page.getByText('The week ahead'));
 
   // Offline, so that the wear stays on this device and the demo account is unchanged.
   await setOffline(page, true);
   await pressButton(page, 'Wear this');
-  await page.mouse.wheel(0, -2000);
-  await captureScreen(page, 'today-worn-offline');
+  await captureScreen(page, 'today-worn-offline', page.getByRole('region', { name: 'Weather' }));
 });
 
 test('a layer to take along', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import sharp, { type Sharp } from 'sharp';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -25,13 +25,26 @@ const VARIANTS: Variant[] = [
 ];
 
 /** Switches the page to `variant` and returns a PNG of it at the device's pixel density. */
-export async function captureVariant(page: Page, variant = DEFAULT_VARIANT): Promise<Buffer> {
+export async function captureVariant(
+  page: Page,
+  variant = DEFAULT_VARIANT,
+  scrollTarget?: Locator,
+): Promise<Buffer> {
   const { width, height, insets, colorScheme } = variant;
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // An open sheet positions itself before the new insets arrive, and again on a second resize.
+  if ((await page.getByRole('dialog').count()) > 0) {
+    await page.setViewportSize({ width, height: height + 1 });
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+  }
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
   await page.waitForTimeout(SETTLE_DELAY_MS);
+  if (scrollTarget) {
+    await scrollTarget.evaluate((element) => element.scrollIntoView());
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+  }
   return page.screenshot();
 }
 
@@ -53,13 +66,18 @@ export async function joinImages(
   );
 }
 
-/** Saves the current screen in both themes and phone sizes, side by side, as `<name>.png`. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  // When the viewport shrinks, scroll anchoring would shift a sheet inside its clipped container.
-  await page.addStyleTag({ content: '* { overflow-anchor: none }' });
+/**
+ * Saves the current screen in both themes and phone sizes, side by side, as `<name>.png`.
+ * `scrollTarget` is scrolled to the top in each of them.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  scrollTarget?: Locator,
+): Promise<void> {
   const images = [];
   for (const variant of VARIANTS) {
-    images.unshift(await captureVariant(page, variant));
+    images.unshift(await captureVariant(page, variant, scrollTarget));
   }
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const sheet = await joinImages(images, { scale: SCALE, gap: GAP, background: '#808080' });
