@@ -16,11 +16,11 @@ import { ImportReviewScreen } from '../screens/ImportReviewScreen';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { ModerationScreen } from '../screens/ModerationScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
-import { PostDetailScreen } from '../screens/PostDetailScreen';
 import { OutfitBuilderScreen } from '../screens/OutfitBuilderScreen';
-import { OutfitDetailScreen } from '../screens/OutfitDetailScreen';
+import { PostDetailScreen } from '../screens/PostDetailScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { SavedOutfitScreen } from '../screens/SavedOutfitScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { StatsScreen } from '../screens/StatsScreen';
 import { useProfile, useSessionStore } from '../stores/sessionStore';
@@ -49,7 +49,7 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="PostDetail" component={PostDetailScreen} />
           <Stack.Screen name="Moderation" component={ModerationScreen} />
           <Stack.Screen name="Stats" component={StatsScreen} />
-          <Stack.Screen name="OutfitDetail" component={OutfitDetailScreen} />
+          <Stack.Screen name="SavedOutfit" component={SavedOutfitScreen} />
           <Stack.Screen name="FittingResult" component={FittingResultScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

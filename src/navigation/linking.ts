@@ -22,7 +22,7 @@ export const linking: LinkingOptions<StackParams> = {
         },
       },
       ItemDetail: 'items/:itemId',
-      OutfitDetail: 'outfits/:outfitId',
+      SavedOutfit: 'outfits/:outfitId',
       PostDetail: 'posts/:postId',
       Calendar: 'calendar',
       Stats: 'stats',

@@ -25,7 +25,7 @@ export type StackParams = {
   EditItem: { itemId: string };
   Stats: undefined;
 
-  OutfitDetail: { outfitId: string };
+  SavedOutfit: { outfitId: string };
   OutfitBuilder: { outfitId?: string; itemIds?: string[] } | undefined;
   Calendar: { date: string } | undefined;
 

@@ -25,7 +25,7 @@ export function OutfitBuilderScreen({
   const title = outfitId ? 'Edit outfit' : 'New outfit';
 
   function showSavedOutfit(savedOutfitId: string): void {
-    navigation.popTo('OutfitDetail', { outfitId: savedOutfitId });
+    navigation.popTo('SavedOutfit', { outfitId: savedOutfitId });
     showToast('Outfit saved');
   }
 

@@ -28,7 +28,7 @@ export function OutfitsScreen({ navigation }: TabScreenProps<'Outfits'>): ReactE
 
   const openBuilder = (): void => navigation.navigate('OutfitBuilder');
   const openOutfit = useCallback(
-    (outfit: Outfit) => navigation.navigate('OutfitDetail', { outfitId: outfit.id }),
+    (outfit: Outfit) => navigation.navigate('SavedOutfit', { outfitId: outfit.id }),
     [navigation],
   );
 

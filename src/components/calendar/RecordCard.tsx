@@ -42,7 +42,7 @@ export function RecordCard({
           {outfit ? (
             <Touchable
               accessibilityLabel={`Open ${outfit.name || 'outfit'}`}
-              onPress={() => navigation.navigate('OutfitDetail', { outfitId: outfit.id })}
+              onPress={() => navigation.navigate('SavedOutfit', { outfitId: outfit.id })}
             >
               {collage}
             </Touchable>

@@ -44,7 +44,7 @@ export function ItemOutfits({ item }: Props): ReactElement {
           renderItem={({ item: outfit }) => (
             <OutfitCard
               outfit={outfit}
-              onPress={() => navigation.navigate('OutfitDetail', { outfitId: outfit.id })}
+              onPress={() => navigation.navigate('SavedOutfit', { outfitId: outfit.id })}
               style={styles.card}
             />
           )}

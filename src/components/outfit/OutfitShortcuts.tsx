@@ -11,7 +11,7 @@ import { PlanOutfitSheet } from './PlanOutfitSheet';
 type Props = { outfit: Outfit };
 
 export function OutfitShortcuts({ outfit }: Props): ReactElement {
-  const navigation = useNavigation<StackScreenProps<'OutfitDetail'>['navigation']>();
+  const navigation = useNavigation<StackScreenProps<'SavedOutfit'>['navigation']>();
   const [isPlanning, setIsPlanning] = useState(false);
   const { id: outfitId, item_ids: itemIds } = outfit;
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.button } as const;

@@ -43,7 +43,7 @@ export function SaveOutfitButton({ items, style }: Props): ReactElement | null {
       accessibilityLabel={savedOutfit ? 'Open saved outfit' : 'Save outfit'}
       onPress={() =>
         savedOutfit
-          ? navigation.navigate('OutfitDetail', { outfitId: savedOutfit.id })
+          ? navigation.navigate('SavedOutfit', { outfitId: savedOutfit.id })
           : saveOutfit()
       }
       style={style}

@@ -2,15 +2,15 @@ import { type ReactElement, useState } from 'react';
 
 import { NavigationHeader } from '../components/common/NavigationHeader';
 import { Screen } from '../components/common/Screen';
-import { OutfitDetail } from '../components/outfit/OutfitDetail';
+import { SavedOutfitContent } from '../components/outfit/SavedOutfitContent';
 import { MissingRecordState } from '../components/sync/MissingRecordState';
 import type { StackScreenProps } from '../navigation/types';
 import { useOutfit } from '../stores/closetHooks';
 
-export function OutfitDetailScreen({
+export function SavedOutfitScreen({
   navigation,
   route,
-}: StackScreenProps<'OutfitDetail'>): ReactElement {
+}: StackScreenProps<'SavedOutfit'>): ReactElement {
   const outfit = useOutfit(route.params.outfitId);
   const [isClosing, setIsClosing] = useState(false);
 
@@ -22,7 +22,7 @@ export function OutfitDetailScreen({
   return (
     <Screen>
       {outfit ? (
-        <OutfitDetail outfit={outfit} onDeleted={closeScreen} />
+        <SavedOutfitContent outfit={outfit} onDeleted={closeScreen} />
       ) : (
         <>
           <NavigationHeader />

@@ -21,8 +21,8 @@ import { OutfitSummary } from './OutfitSummary';
 
 type Props = { outfit: Outfit; onDeleted: () => void };
 
-export function OutfitDetail({ outfit, onDeleted }: Props): ReactElement {
-  const navigation = useNavigation<StackScreenProps<'OutfitDetail'>['navigation']>();
+export function SavedOutfitContent({ outfit, onDeleted }: Props): ReactElement {
+  const navigation = useNavigation<StackScreenProps<'SavedOutfit'>['navigation']>();
   const { dialogs } = useServices();
   const { createOutfit, deleteOutfit } = useClosetActions();
   const logWear = useLogWear();
@@ -38,7 +38,7 @@ export function OutfitDetail({ outfit, onDeleted }: Props): ReactElement {
       occasion,
       source: 'manual',
     });
-    navigation.replace('OutfitDetail', { outfitId: copyId });
+    navigation.replace('SavedOutfit', { outfitId: copyId });
     showToast(`Duplicated “${name}”`);
   }
 
