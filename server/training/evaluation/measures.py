@@ -10,7 +10,7 @@ from training.dataset import Photo, load_acceptable_colors, load_judgements
 from training.evaluation.api_client import VisionClient
 from training.evaluation.contact_sheets import write_contact_sheets
 from wearcast.items.enums import Category
-from wearcast.media.images import decode_image
+from wearcast.media.images import decode_image, save_image
 from wearcast.vision.builtin.classification import classify_garment
 from wearcast.vision.builtin.garment_types import GARMENT_TYPE_BY_LABEL
 from wearcast.vision.builtin.network import Network, scale_to_long_edge
@@ -40,7 +40,7 @@ async def tag_images(client: VisionClient, images: list[Image.Image]) -> list[Ta
 
 def force_category(network: Network, image: Image.Image) -> Category | None:
     """Return the likeliest category, which the API withholds when it is uncertain."""
-    segmentation = segment_garment(network, image)
+    segmentation = segment_garment(network, decode_image(save_image(image, "PNG")))
     return classify_garment(network, segmentation).garment_type.category if segmentation else None
 
 
