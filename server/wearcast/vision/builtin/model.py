@@ -1,6 +1,6 @@
 """The built-in model: tags and cutouts from one photo, on the CPU."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from PIL import Image
 
@@ -9,10 +9,12 @@ from wearcast.vision.builtin.classification import classify_garment
 from wearcast.vision.builtin.color_features import sample_garment_and_background
 from wearcast.vision.builtin.colors import ColorNamer
 from wearcast.vision.builtin.cutout import render_cutout
+from wearcast.vision.builtin.mask_correction import correct_mask_by_color
 from wearcast.vision.builtin.network import Network
 from wearcast.vision.builtin.segmentation import (
-    add_distant_views,
+    clean_mask,
     is_mask_confident,
+    predict_multiscale_mask,
     segment_garment,
 )
 from wearcast.vision.schemas import TagSuggestion
@@ -66,5 +68,7 @@ class GarmentModel:
         segmentation = segment_garment(self._network, image)
         if segmentation is None:
             return None
-        cutout = render_cutout(image, add_distant_views(self._network, segmentation))
+        mask = predict_multiscale_mask(self._network, segmentation)
+        mask = clean_mask(correct_mask_by_color(segmentation.crop, mask))
+        cutout = render_cutout(image, replace(segmentation, mask=mask))
         return GarmentCutout(cutout, is_mask_confident(segmentation))

@@ -1,6 +1,6 @@
 """Finds the garment in the whole photo, then segments a close crop around it."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 import numpy as np
 from PIL import Image, ImageStat
@@ -92,15 +92,16 @@ def segment_garment(network: Network, image: Image.Image) -> Segmentation | None
     return Segmentation(overview, overview_prediction, box, crop, crop_predictions, mask)
 
 
-def add_distant_views(network: Network, segmentation: Segmentation) -> Segmentation:
-    """Average the mask with views at a second scale, which removes errors that only one makes."""
+def predict_multiscale_mask(network: Network, segmentation: Segmentation) -> FloatArray:
+    """Average the crop's masks at two scales, which removes errors that only one makes."""
     size = segmentation.mask.shape[::-1]
     masks = [prediction.mask for prediction in segmentation.crop_predictions]
     for prediction in network.predict_mirrored_pair(segmentation.crop, DISTANT_VIEW_LONG_EDGE):
         masks.append(
             np.asarray(Image.fromarray(prediction.mask).resize(size, Image.Resampling.BILINEAR))
         )
-    return replace(segmentation, mask=clean_mask(np.mean(masks, axis=0)))
+    mean_mask: FloatArray = np.mean(masks, axis=0)
+    return mean_mask
 
 
 def measure_mask_doubt(segmentation: Segmentation) -> float:
